@@ -1,0 +1,6 @@
+export type ReportRoutes = {
+  ReportDetail: { reportId: string };
+  /** Edits or amends `reportId`, or creates a report that the other parameters prefill. */
+  ReportEditor: { reportId?: string; taskId?: string; turbineId?: string } | undefined;
+  Drafts: undefined;
+};

@@ -1,0 +1,3 @@
+export type TemplateRoutes = {
+  Templates: undefined;
+};
