@@ -1,0 +1,85 @@
+// Package database holds the PostgreSQL plumbing that every feature shares.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+// Querier is implemented by both *pgxpool.Pool and pgx.Tx.
+type Querier interface {
+	Exec(ctx context.Context, sql string, args ...any) (pgconn.CommandTag, error)
+	Query(ctx context.Context, sql string, args ...any) (pgx.Rows, error)
+	QueryRow(ctx context.Context, sql string, args ...any) pgx.Row
+	SendBatch(ctx context.Context, batch *pgx.Batch) pgx.BatchResults
+}
+
+// Open returns a connected pool that reads timestamps in UTC, both as columns and inside JSON.
+// The pool_max_conns parameter of databaseURL sets its size.
+func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	config.ConnConfig.RuntimeParams["timezone"] = "UTC"
+	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		connection.TypeMap().RegisterType(&pgtype.Type{
+			Name:  "timestamptz",
+			OID:   pgtype.TimestamptzOID,
+			Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+		})
+		return nil
+	}
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+	}
+	return pool, nil
+}
+
+// Transact calls run in a transaction, which commits unless run returns an error.
+func Transact[Result any](ctx context.Context, pool *pgxpool.Pool, run func(tx pgx.Tx) (Result, error)) (Result, error) {
+	var result Result
+	err := pgx.BeginFunc(ctx, pool, func(tx pgx.Tx) (err error) {
+		result, err = run(tx)
+		return err
+	})
+	return result, err
+}
+
+// QueryAll returns every row. The slice is never nil, so it encodes as a JSON array.
+func QueryAll[Row any](ctx context.Context, querier Querier, scan pgx.RowToFunc[Row], sql string, args ...any) ([]Row, error) {
+	rows, err := querier.Query(ctx, sql, args...)
+	if err != nil {
+		return nil, err
+	}
+	return pgx.CollectRows(rows, scan)
+}
+
+// QueryOne returns the first row, or pgx.ErrNoRows.
+func QueryOne[Row any](ctx context.Context, querier Querier, scan pgx.RowToFunc[Row], sql string, args ...any) (Row, error) {
+	rows, err := querier.Query(ctx, sql, args...)
+	if err != nil {
+		var zero Row
+		return zero, err
+	}
+	return pgx.CollectOneRow(rows, scan)
+}
+
+// IsUniqueViolation reports whether err violates the named unique constraint or index.
+func IsUniqueViolation(err error, constraintName string) bool {
+	pgErr, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && pgErr.Code == pgerrcode.UniqueViolation && pgErr.ConstraintName == constraintName
+}
