@@ -1,0 +1,8 @@
+import type { Unsubscribe } from './EventEmitter';
+
+export interface Connectivity {
+  /** Unknown reachability counts as online. */
+  isOnline(): boolean;
+  /** Calls `listener` on each change, not with the current value. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}

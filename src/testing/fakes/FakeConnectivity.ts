@@ -1,0 +1,10 @@
+import type { Connectivity } from '../../services/Connectivity';
+import { ObservableValue } from '../../services/ObservableValue';
+
+export class FakeConnectivity implements Connectivity {
+  private readonly state = new ObservableValue(true);
+
+  readonly isOnline = this.state.getValue;
+  readonly setOnline = this.state.setValue;
+  readonly subscribe = this.state.subscribe;
+}
