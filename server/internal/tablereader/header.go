@@ -1,0 +1,82 @@
+package tablereader
+
+import (
+	"cmp"
+	"fmt"
+)
+
+// headerSearchRowCount is the number of leading non-empty rows that can be the header.
+const headerSearchRowCount = 50
+
+// headerCandidate is a row that may be the header, with the evidence for it.
+type headerCandidate struct {
+	rowIndex          int
+	matchedFieldCount int
+	filledCellCount   int
+}
+
+func (candidate headerCandidate) outranks(other headerCandidate) bool {
+	return cmp.Or(
+		cmp.Compare(candidate.matchedFieldCount, other.matchedFieldCount),
+		cmp.Compare(candidate.filledCellCount, other.filledCellCount),
+	) > 0
+}
+
+// findHeader returns the first row that names the most fields. Among equals the widest wins,
+// because a title row has fewer cells than the table below it.
+func findHeader(rows []Row, fields []Field) headerCandidate {
+	var best headerCandidate
+	for rowIndex, row := range rows[:min(len(rows), headerSearchRowCount)] {
+		// A partial match is no evidence: the data cell "Turbine 1" contains a synonym too.
+		columnIndexes := map[string]int{}
+		assignColumns(columnIndexes, row.cells, fields, equalsSynonym)
+		candidate := headerCandidate{rowIndex: rowIndex, matchedFieldCount: len(columnIndexes)}
+		for _, cell := range row.cells {
+			if cell != "" {
+				candidate.filledCellCount++
+			}
+		}
+		if candidate.outranks(best) {
+			best = candidate
+		}
+	}
+	return best
+}
+
+// readBestVariant reads up to rowLimit rows with the variant, a delimiter or a worksheet, whose
+// leading rows have the best header. The first variant wins a tie.
+func readBestVariant[Variant any](
+	variants []Variant, fields []Field, rowLimit int, readRows func(Variant, int) ([]Row, error),
+) ([]Row, error) {
+	if len(variants) == 0 {
+		return nil, ErrNoRows
+	}
+	bestVariant, bestHeader := variants[0], headerCandidate{}
+	for _, variant := range variants {
+		// The rows before an error still count. If this variant wins, the full read reports it.
+		leadingRows, _ := readRows(variant, headerSearchRowCount)
+		if header := findHeader(leadingRows, fields); header.outranks(bestHeader) {
+			bestVariant, bestHeader = variant, header
+		}
+	}
+	return readRows(bestVariant, rowLimit)
+}
+
+// nameColumns returns a unique name for each column of rows, the first of which is the header.
+func nameColumns(rows []Row) []string {
+	columnCount := 0
+	for _, row := range rows {
+		columnCount = max(columnCount, len(row.cells))
+	}
+	headers := make([]string, columnCount)
+	isUsed := make(map[string]bool, columnCount)
+	for columnIndex := range headers {
+		baseName := cmp.Or(rows[0].Cell(columnIndex), fmt.Sprintf("Column %d", columnIndex+1))
+		name := baseName
+		for occurrence := 2; isUsed[name]; occurrence++ {
+			name = fmt.Sprintf("%s (%d)", baseName, occurrence)
+		}
+		headers[columnIndex], isUsed[name] = name, true
+	}
+	return headers
+}

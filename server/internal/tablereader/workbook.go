@@ -1,0 +1,93 @@
+package tablereader
+
+import (
+	"bytes"
+	"errors"
+	"fmt"
+	"math/big"
+	"regexp"
+
+	"github.com/xuri/excelize/v2"
+)
+
+// maxUnzippedBytes bounds the decompressed size of a workbook. The library's default is 16 GB.
+const maxUnzippedBytes = 128 << 20
+
+var scientificNotation = regexp.MustCompile(`^-?\d(\.\d+)?E\+\d{2}$`)
+
+func readWorkbookRows(content []byte, fields []Field, rowLimit int) (rows []Row, err error) {
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{
+		UnzipSizeLimit: maxUnzippedBytes,
+		// Equal limits keep worksheets in memory, so no temporary file is written.
+		UnzipXMLSizeLimit: maxUnzippedBytes,
+	})
+	// The library reports an archive without a workbook part, such as an ods file, as io.EOF.
+	if errors.Is(err, io.EOF) {
+		return nil, ErrUnsupportedFormat
+	}
+	if err != nil {
+		return nil, fmt.Errorf("%w: %w", ErrMalformedFile, err)
+	}
+	defer func() { err = errors.Join(err, workbook.Close()) }()
+
+	var visibleSheetNames []string
+	for _, sheetName := range workbook.GetSheetList() {
+		isVisible, err := workbook.GetSheetVisible(sheetName)
+		if err != nil {
+			return nil, wrapSheetError(sheetName, err)
+		}
+		if isVisible {
+			visibleSheetNames = append(visibleSheetNames, sheetName)
+		}
+	}
+	return readBestVariant(visibleSheetNames, fields, rowLimit, func(sheetName string, rowLimit int) ([]Row, error) {
+		return readSheetRows(workbook, sheetName, rowLimit)
+	})
+}
+
+// readSheetRows returns up to rowLimit non-empty rows as they are displayed, which keeps the
+// leading zeros of a number format. A second iterator supplies the stored value of long numbers.
+func readSheetRows(workbook *excelize.File, sheetName string, rowLimit int) (rows []Row, err error) {
+	displayedRows, displayedErr := workbook.Rows(sheetName)
+	storedRows, storedErr := workbook.Rows(sheetName)
+	if err := errors.Join(displayedErr, storedErr); err != nil {
+		return nil, wrapSheetError(sheetName, err)
+	}
+	defer func() { err = errors.Join(err, displayedRows.Close(), storedRows.Close()) }()
+
+	for rowNumber := 1; len(rows) < rowLimit && displayedRows.Next() && storedRows.Next(); rowNumber++ {
+		if rowNumber > excelize.TotalRows {
+			return rows, wrapSheetError(sheetName, excelize.ErrMaxRows)
+		}
+		cells, displayedErr := displayedRows.Columns()
+		storedCells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
+		if err := errors.Join(displayedErr, storedErr); err != nil {
+			return rows, wrapSheetError(sheetName, err)
+		}
+		for index := range min(len(cells), len(storedCells)) {
+			cells[index] = expandLongNumber(cells[index], storedCells[index])
+		}
+		if rows, err = appendRow(rows, rowNumber, cells); err != nil {
+			return rows, err
+		}
+	}
+	if err := displayedRows.Error(); err != nil {
+		return rows, wrapSheetError(sheetName, err)
+	}
+	return rows, nil
+}
+
+// expandLongNumber returns every digit of an integer that is displayed like 1.23457E+14.
+func expandLongNumber(displayedValue, storedValue string) string {
+	if !scientificNotation.MatchString(displayedValue) {
+		return displayedValue
+	}
+	if number, isNumber := new(big.Rat).SetString(storedValue); isNumber && number.IsInt() {
+		return number.Num().String()
+	}
+	return displayedValue
+}
+
+func wrapSheetError(sheetName string, err error) error {
+	return fmt.Errorf("%w: worksheet %q: %w", ErrMalformedFile, sheetName, err)
+}
