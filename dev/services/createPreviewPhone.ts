@@ -49,6 +49,7 @@ export function createPreviewPhone(phoneName: string, serverUrl: string): Previe
       setBackgroundRefreshHandler: () => undefined,
     },
     keyValueStore: new BrowserDatabase<string>(`${phoneName}/keyValues`),
+    historyStore: new BrowserDatabase<string>(`${phoneName}/history`),
     credentialStore: {
       readSecret: () => keychain.getItem('secret'),
       writeSecret: secret => keychain.setItem('secret', secret),

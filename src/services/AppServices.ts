@@ -29,6 +29,8 @@ export interface AppServices {
   clock: Clock;
   appLifecycle: AppLifecycle;
   keyValueStore: KeyValueStore;
+  /** A second database for old records, so that launch never lists their keys. */
+  historyStore: KeyValueStore;
   credentialStore: CredentialStore;
   biometrics: Biometrics;
   connectivity: Connectivity;

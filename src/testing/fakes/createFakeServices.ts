@@ -28,6 +28,7 @@ export function createFakeServices(fetch: AppServices['fetch'] = rejectWithNetwo
     clock: new FakeClock(),
     appLifecycle: new FakeAppLifecycle(),
     keyValueStore: new InMemoryKeyValueStore(),
+    historyStore: new InMemoryKeyValueStore(),
     credentialStore: new InMemoryCredentialStore(),
     biometrics: new FakeBiometrics(),
     connectivity: new FakeConnectivity(),
