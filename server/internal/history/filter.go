@@ -1,0 +1,87 @@
+package history
+
+import (
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"uptower/api"
+	"uptower/internal/access"
+)
+
+// Filter selects history entries. The zero value selects every task, submitted report and
+// submitted inspection at the caller's sites.
+type Filter struct {
+	SiteID     *uuid.UUID
+	TurbineIDs []uuid.UUID
+	TaskID     *uuid.UUID
+	// ErrorCode matches exactly, ignoring case.
+	ErrorCode string
+	Types     []api.HistoryType
+	// StartDate and EndDate are inclusive dates in the timezone of each entry's site.
+	StartDate      *api.CalendarDate
+	EndDate        *api.CalendarDate
+	AwaitingReview bool
+	// IncludeDayLogs has no effect when Types is set.
+	IncludeDayLogs bool
+}
+
+const siteDateSQL = `(entry.occurred_at AT TIME ZONE (SELECT timezone FROM sites WHERE id = entry.site_id))::date`
+
+// buildCondition returns a SQL condition on "history_entries entry" and its arguments. Every query
+// of this package uses it, so it is the one place that enforces what the caller may read.
+func (f Filter) buildCondition(caller access.Caller) (string, pgx.NamedArgs) {
+	args := pgx.NamedArgs{}
+	conditions := []string{buildMembership(args, "site_id", caller.FilterSites(f.SiteID))}
+	addCondition := func(condition, name string, value any) {
+		conditions = append(conditions, condition)
+		args[name] = value
+	}
+
+	if !caller.IsSupervisor() {
+		addCondition(`(entry.type <> 'day_log' OR entry.user_id = @user_id)`, "user_id", caller.UserID)
+	}
+	if len(f.Types) > 0 {
+		conditions = append(conditions, buildMembership(args, "type", f.Types))
+	} else if !f.IncludeDayLogs {
+		conditions = append(conditions, `entry.type <> 'day_log'`)
+	}
+	if len(f.TurbineIDs) > 0 {
+		conditions = append(conditions, buildMembership(args, "turbine_id", f.TurbineIDs))
+	}
+	if f.TaskID != nil {
+		addCondition(`entry.task_id = @task_id`, "task_id", f.TaskID)
+	}
+	if f.ErrorCode != "" {
+		addCondition(`entry.error_codes @> @error_codes`, "error_codes", []string{strings.ToUpper(f.ErrorCode)})
+	}
+	if f.AwaitingReview {
+		conditions = append(conditions, `entry.awaiting_review`)
+	}
+	// The comparison with occurred_at is wide enough for any timezone, and bounds the index scan.
+	if f.StartDate != nil {
+		addCondition(`entry.occurred_at >= @start_date::date - 1 AND `+siteDateSQL+` >= @start_date`, "start_date", f.StartDate.Time)
+	}
+	if f.EndDate != nil {
+		addCondition(`entry.occurred_at < @end_date::date + 2 AND `+siteDateSQL+` <= @end_date`, "end_date", f.EndDate.Time)
+	}
+	return strings.Join(conditions, " AND "), args
+}
+
+// buildMembership uses equality for a single value, because an index scan for "= ANY" does not
+// return rows in the order of the index's later columns.
+func buildMembership[Value any](args pgx.NamedArgs, column string, values []Value) string {
+	if len(values) == 1 {
+		args[column] = values[0]
+		return "entry." + column + " = @" + column
+	}
+	args[column] = values
+	return "entry." + column + " = ANY(@" + column + ")"
+}
+
+// WithTypes returns a copy of the filter that selects the given types.
+func (f Filter) WithTypes(types ...api.HistoryType) Filter {
+	f.Types = types
+	return f
+}

@@ -1,0 +1,1 @@
+DROP TABLE assistant_reservations, assistant_messages;
