@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../theme/metrics';
+import { getToneFill, type Tone } from '../../theme/themes';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TextLink, type LabelledAction } from './TextLink';
+import { toneIcons } from './toneIcons';
+
+interface Props {
+  tone?: Tone;
+  /** Replaces the tone's icon. */
+  icon?: LucideIcon;
+  title?: string;
+  message?: string;
+  action?: LabelledAction;
+}
+
+/** An inline message that stays until its cause is gone. */
+export function Banner({
+  tone = 'primary',
+  icon = toneIcons[tone],
+  title,
+  message,
+  action,
+}: Props) {
+  const theme = useTheme();
+  return (
+    <View style={[styles.banner, { backgroundColor: getToneFill(theme, tone) }]}>
+      <Icon icon={icon} color={tone} />
+      <View style={styles.content}>
+        <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+          {title ? (
+            <AppText variant="cardTitle" color={tone}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant={title ? 'body' : 'bodyStrong'} color={title ? 'text' : tone}>
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {action && <TextLink {...action} style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+  },
+  content: { flex: 1 },
+  action: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
+});

@@ -1,0 +1,25 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/metrics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface Props {
+  message: string;
+}
+
+export function FieldError({ message }: Props) {
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.row}>
+      <Icon icon={CircleAlert} color="danger" size={sizes.iconSmall} />
+      <AppText variant="secondary" color="danger" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  message: { flex: 1 },
+});
