@@ -1,0 +1,3 @@
+import { RootStack } from '../RootStack';
+
+export const taskScreens = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,3 @@
+import { RootStack } from '../RootStack';
+
+export const templateScreens = <RootStack.Group>{null}</RootStack.Group>;

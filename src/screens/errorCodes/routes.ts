@@ -1,0 +1,3 @@
+export type ErrorCodeRoutes = {
+  ErrorCodes: undefined;
+};

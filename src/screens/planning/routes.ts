@@ -1,0 +1,3 @@
+export type PlanningRoutes = {
+  ServicePlans: undefined;
+};

@@ -1,0 +1,3 @@
+export type ReviewRoutes = {
+  ReviewQueue: undefined;
+};
