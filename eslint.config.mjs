@@ -59,6 +59,8 @@ export default defineConfig(
     languageOptions: { parserOptions: { project: ['tsconfig.json', 'tsconfig.tools.json'] } },
     rules: {
       eqeqeq: 'error',
+      // Playwright reads a fixture's dependencies from its first parameter, which may be `{}`.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       // React ignores the promise that an event handler returns.
       '@typescript-eslint/no-misused-promises': [
