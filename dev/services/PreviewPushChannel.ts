@@ -1,4 +1,4 @@
-import { parseSignal } from '../../src/services/parseSignal';
+import { subscribeToNotifications } from '../../src/services/signals';
 import type { WebSocketClient } from '../../src/services/WebSocketClient';
 import { FakePushChannel } from '../../src/testing/fakes/FakePushChannel';
 import type { PhoneSwitch } from './phoneSwitches';
@@ -9,12 +9,7 @@ export class PreviewPushChannel extends FakePushChannel {
     super();
     this.setPermission(permissionSwitch.getValue());
     permissionSwitch.subscribe(isGranted => this.setPermission(isGranted));
-    webSocketClient.subscribe(event => {
-      const notification = event.type === 'message' && parseSignal(event.data)?.notification;
-      if (notification) {
-        this.emitMessage(notification);
-      }
-    });
+    subscribeToNotifications(webSocketClient, message => this.emitMessage(message));
   }
 
   private setPermission(isGranted: boolean): void {

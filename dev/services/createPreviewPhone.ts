@@ -61,7 +61,12 @@ export function createPreviewPhone(phoneName: string, serverUrl: string): Previe
       disableUnlock: async () => undefined,
       authenticate: promptBiometrics,
     },
-    connectivity: { isOnline: switches.online.getValue, subscribe: switches.online.subscribe },
+    connectivity: {
+      isOnline: switches.online.getValue,
+      subscribe: switches.online.subscribe,
+      // The switch alone decides whether the phone is online.
+      monitorServer: () => undefined,
+    },
     fetch,
     webSocketClient,
     pushChannel,

@@ -2,7 +2,7 @@ import type { Signal, SignalAuthentication } from '../api/generated';
 import type { AppServices } from './AppServices';
 import type { CancelTimer } from './Clock';
 import { EventEmitter, type Unsubscribe } from './EventEmitter';
-import { parseSignal } from './parseSignal';
+import { parseSignal } from './signals';
 import type { WebSocketEvent } from './WebSocketClient';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;

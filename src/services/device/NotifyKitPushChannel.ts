@@ -1,0 +1,119 @@
+import { Platform } from 'react-native';
+import notifee, {
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+} from 'react-native-notify-kit';
+import type { NotificationContent } from '../../api/generated';
+import type { AppLifecycle } from '../AppLifecycle';
+import { subscribeToNotifications } from '../signals';
+import type { PermissionStatus } from '../PermissionStatus';
+import type { BackgroundDelivery, PushChannel } from '../PushChannel';
+import { PushEvents } from '../PushEvents';
+import type { WebSocketClient } from '../WebSocketClient';
+import { displayConnectionNotification, displayMessage, readMessage } from './systemNotifications';
+
+const PERMISSION_STATUSES: Record<AuthorizationStatus, PermissionStatus> = {
+  [AuthorizationStatus.AUTHORIZED]: 'granted',
+  [AuthorizationStatus.PROVISIONAL]: 'granted',
+  [AuthorizationStatus.DENIED]: 'denied',
+  [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
+};
+
+/**
+ * Push without a vendor: a signal on the app's WebSocket becomes a local notification. Create it
+ * while the bundle loads, because a tap can start the app with no component mounted.
+ */
+export class NotifyKitPushChannel extends PushEvents implements PushChannel {
+  private isRegistered = false;
+  private finishServiceTask: (() => void) | null = null;
+
+  constructor(
+    webSocketClient: WebSocketClient,
+    private readonly appLifecycle: AppLifecycle,
+  ) {
+    super();
+    subscribeToNotifications(webSocketClient, message => void this.deliverMessage(message));
+    // The user may have granted permission in Settings meanwhile.
+    appLifecycle.subscribe(() => void this.startForegroundService());
+
+    // Android runs JavaScript timers in the background only while this task is unfinished.
+    notifee.registerForegroundService(
+      () =>
+        new Promise(resolve => {
+          this.finishServiceTask = resolve;
+        }),
+    );
+    notifee.onForegroundEvent(event => this.handleEvent(event));
+    notifee.onBackgroundEvent(event => Promise.resolve(this.handleEvent(event)));
+    // iOS reports the tap that launched the app as an ordinary event.
+    if (Platform.OS === 'android') {
+      void notifee.getInitialNotification().then(initial => this.handleTap(initial?.notification));
+    }
+  }
+
+  async register(): Promise<PermissionStatus> {
+    this.isRegistered = true;
+    const { authorizationStatus } = await notifee.requestPermission();
+    await this.startForegroundService();
+    return PERMISSION_STATUSES[authorizationStatus];
+  }
+
+  async unregister(): Promise<void> {
+    this.isRegistered = false;
+    this.finishServiceTask?.();
+    await notifee.stopForegroundService();
+    await notifee.cancelDisplayedNotifications();
+  }
+
+  async permission(): Promise<PermissionStatus> {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    return PERMISSION_STATUSES[authorizationStatus];
+  }
+
+  async deliverMessage(message: NotificationContent): Promise<void> {
+    if (this.emitMessage(message) && (await this.canDisplayNotifications())) {
+      await displayMessage(message, this.appLifecycle.isForeground());
+    }
+  }
+
+  async getBackgroundDelivery(): Promise<BackgroundDelivery> {
+    if (Platform.OS === 'ios') {
+      return 'periodic';
+    }
+    return (await notifee.isBatteryOptimizationEnabled()) ? 'batteryRestricted' : 'immediate';
+  }
+
+  openBatterySettings(): Promise<void> {
+    return notifee.openBatteryOptimizationSettings();
+  }
+
+  private async canDisplayNotifications(): Promise<boolean> {
+    return (await this.permission()) === 'granted' && this.isRegistered;
+  }
+
+  /** Android 12 and later refuse to start a foreground service from the background. */
+  private async startForegroundService(): Promise<void> {
+    if (
+      Platform.OS === 'android' &&
+      (await this.canDisplayNotifications()) &&
+      this.appLifecycle.isForeground()
+    ) {
+      await displayConnectionNotification();
+    }
+  }
+
+  private handleEvent({ type, detail }: Event): void {
+    if (type === EventType.PRESS) {
+      this.handleTap(detail.notification);
+    }
+  }
+
+  private handleTap(notification: Notification | undefined): void {
+    const message = readMessage(notification);
+    if (message) {
+      this.emitOpen(message);
+    }
+  }
+}
