@@ -155,6 +155,8 @@ CREATE TABLE reports (
     created_at       timestamptz NOT NULL,
     updated_at       timestamptz NOT NULL,
     submitted_at     timestamptz,
+    -- When the server received the last save. The other instants are device time.
+    received_at      timestamptz NOT NULL DEFAULT now(),
     change_number    bigint NOT NULL,
     FOREIGN KEY (site_id, turbine_id) REFERENCES turbines (site_id, id)
 );
@@ -192,6 +194,7 @@ CREATE TABLE inspections (
     started_at          timestamptz NOT NULL,
     updated_at          timestamptz NOT NULL,
     submitted_at        timestamptz,
+    received_at         timestamptz NOT NULL DEFAULT now(),
     change_number       bigint NOT NULL,
     FOREIGN KEY (site_id, turbine_id) REFERENCES turbines (site_id, id)
 );

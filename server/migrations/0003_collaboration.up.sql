@@ -1,9 +1,10 @@
 CREATE TABLE task_comments (
-    id      uuid PRIMARY KEY,
-    task_id uuid NOT NULL REFERENCES tasks,
-    text    text NOT NULL,
-    by_user uuid NOT NULL REFERENCES users,
-    at      timestamptz NOT NULL
+    id          uuid PRIMARY KEY,
+    task_id     uuid NOT NULL REFERENCES tasks,
+    text        text NOT NULL,
+    by_user     uuid NOT NULL REFERENCES users,
+    at          timestamptz NOT NULL,
+    received_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX task_comments_task_index ON task_comments (task_id);
 
@@ -22,9 +23,10 @@ CREATE INDEX notices_change_index ON notices (site_id, change_number);
 CREATE INDEX notices_cleared_index ON notices (site_id, cleared_at);
 
 CREATE TABLE notice_acknowledgements (
-    notice_id uuid NOT NULL REFERENCES notices,
-    user_id   uuid NOT NULL REFERENCES users,
-    at        timestamptz NOT NULL,
+    notice_id   uuid NOT NULL REFERENCES notices,
+    user_id     uuid NOT NULL REFERENCES users,
+    at          timestamptz NOT NULL,
+    received_at timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (notice_id, user_id)
 );
 
