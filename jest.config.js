@@ -2,6 +2,9 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   setupFiles: ['@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setUpUiMocks.tsx'],
+  // The first test of a file also pays for transforming React Native's lazily required modules.
+  testTimeout: 60_000,
   transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   // These packages publish only ES modules or Flow sources.
   transformIgnorePatterns: [
