@@ -23,6 +23,8 @@ CREATE TABLE users (
     password_hash      text,
     -- Encrypted. It is set before mfa_enrolled, which the first valid code sets.
     totp_secret        bytea,
+    -- The ID of the password token that was given the unconfirmed totp_secret.
+    totp_enrolment_id  uuid,
     mfa_enrolled       boolean NOT NULL DEFAULT false,
     -- The time step of the last accepted code, so that a code is accepted once.
     totp_last_step     bigint NOT NULL DEFAULT 0,
@@ -66,7 +68,6 @@ CREATE TABLE sign_in_failures (
 CREATE TABLE access_codes (
     code_hash  bytea PRIMARY KEY,
     user_id    uuid NOT NULL REFERENCES users,
-    created_at timestamptz NOT NULL,
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX access_codes_user_index ON access_codes (user_id);

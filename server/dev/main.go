@@ -1,0 +1,62 @@
+// Command dev runs the server for development. It creates, migrates and seeds its database, and
+// serves plain HTTP on loopback. Run it from the server directory.
+package main
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"log/slog"
+	"math"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"uptower/internal/application"
+	"uptower/internal/secret"
+)
+
+const (
+	defaultListenAddress = "127.0.0.1:8080"
+	// Fixed, so that sessions and enrolments survive a restart.
+	secretKey = "development-only-secret-key-0123456789"
+)
+
+func main() {
+	if err := runServer(); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runServer() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	pool, err := openDatabase(ctx)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	keys, err := secret.DeriveKeys(secretKey)
+	if err != nil {
+		return err
+	}
+
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
+	options := application.NewOptions(pool, keys, logger)
+	options.MailSender = logMailSender{}
+	// Every preview tab and load generator has the loopback address.
+	options.AddressRequestLimit = math.MaxInt32
+	app, err := application.New(options)
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", cmp.Or(os.Getenv("LISTEN_ADDRESS"), defaultListenAddress))
+	if err != nil {
+		return fmt.Errorf("set LISTEN_ADDRESS to a free address: %w", err)
+	}
+	fmt.Printf("Uptower dev server: http://%s\n", listener.Addr())
+	return app.Run(ctx, listener)
+}

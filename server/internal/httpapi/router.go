@@ -1,0 +1,85 @@
+// Package httpapi serves openapi.yaml with Gin. Its middleware authenticates and validates every
+// request from the specification, so a handler only decodes, calls one function and responds.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"strings"
+	"time"
+
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"uptower/internal/auth"
+	"uptower/internal/mail"
+	"uptower/internal/problem"
+)
+
+// A smaller response fits in one packet, so compressing it only costs time.
+const minimumCompressedBytes = 1400
+
+// Gin's mode is global, and its default prints debugging output.
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// Handlers implements every operation, in one file per resource.
+type Handlers struct {
+	ServerInterface
+
+	Pool      *pgxpool.Pool
+	Now       func() time.Time
+	Logger    *slog.Logger
+	Auth      *auth.Service
+	MailQueue *mail.Queue
+}
+
+// NewRouter returns the API's handler. X-Forwarded-For is believed only from trustedProxies.
+func NewRouter(handlers *Handlers, trustedProxies []string) (http.Handler, error) {
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, err
+	}
+	router := gin.New()
+	router.RedirectTrailingSlash = false
+	router.HandleMethodNotAllowed = true
+	// Larger uploads are buffered on disk.
+	router.MaxMultipartMemory = 1 << 20
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := router.SetTrustedProxies(trustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	router.Use(handlers.logRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic), setSecurityHeaders)
+	router.NoRoute(func(c *gin.Context) { respondError(c, problem.NotFound("endpoint")) })
+	router.NoMethod(func(c *gin.Context) {
+		respondError(c, problem.New(http.StatusMethodNotAllowed, "method_not_allowed", "the endpoint does not support this method"))
+	})
+
+	routes := router.Group("",
+		resolveOperation(operations),
+		abortOnError(handlers.limitAddress),
+		abortOnError(handlers.authenticateRequest),
+		abortOnError(extendTransferDeadlines),
+		abortOnError(validateRequest),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minimumCompressedBytes), gzip.WithCustomShouldCompressFn(shouldCompress)),
+	)
+	RegisterHandlersWithOptions(routes, handlers, GinServerOptions{
+		ErrorHandler: func(c *gin.Context, _ error, _ int) { respondError(c, problem.Invalid("parameters", "invalid")) },
+	})
+	return router, nil
+}
+
+func abortOnError(middleware func(c *gin.Context) error) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if err := middleware(c); err != nil {
+			respondError(c, err)
+		}
+	}
+}
+
+func shouldCompress(c *gin.Context) bool {
+	return getOperation(c).returnsJSON && strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
+}
