@@ -9,7 +9,6 @@ import (
 	"uptower/api"
 	"uptower/internal/access"
 	"uptower/internal/changetracking"
-	"uptower/internal/fieldrecord"
 	"uptower/internal/problem"
 	"uptower/internal/sitetime"
 )
@@ -91,11 +90,6 @@ func lockEditableEntry(ctx context.Context, tx *changetracking.Transaction, call
 
 // calculateStart converts a date and time at the transaction's site to an instant.
 func calculateStart(ctx context.Context, tx *changetracking.Transaction, date api.CalendarDate, timeOfDay api.TimeOfDay) (time.Time, error) {
-	var fieldErrors problem.FieldErrors
-	fieldrecord.ValidateYear(&fieldErrors, "date", date.Time)
-	if err := fieldErrors.Err(); err != nil {
-		return time.Time{}, err
-	}
 	location, err := sitetime.LoadLocation(ctx, tx, tx.SiteID())
 	if err != nil {
 		return time.Time{}, err

@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"uptower/api"
 	"uptower/internal/changetracking"
 	"uptower/internal/fieldrecord"
 	"uptower/internal/problem"
@@ -13,12 +12,9 @@ import (
 
 // ValidateTaskFields checks the rules for a task's content that openapi.yaml cannot express. An
 // archived template is valid, because it may have been chosen offline before it was archived.
-func ValidateTaskFields(ctx context.Context, tx *changetracking.Transaction, title string, dueDate api.CalendarDate, templateVersionID *uuid.UUID) error {
-	var fieldErrors problem.FieldErrors
-	fieldrecord.ValidateRequiredText(&fieldErrors, "title", title)
-	fieldrecord.ValidateYear(&fieldErrors, "due_date", dueDate.Time)
-	if err := fieldErrors.Err(); err != nil {
-		return err
+func ValidateTaskFields(ctx context.Context, tx *changetracking.Transaction, title string, templateVersionID *uuid.UUID) error {
+	if fieldrecord.IsBlank(title) {
+		return problem.Invalid("title", "required")
 	}
 	if templateVersionID == nil {
 		return nil

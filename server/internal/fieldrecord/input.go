@@ -3,15 +3,8 @@ package fieldrecord
 import (
 	"slices"
 	"strings"
-	"time"
 
 	"uptower/internal/problem"
-)
-
-// Outside these years a date is a typing error, and near year 0 or 10000 it cannot be encoded.
-const (
-	minimumYear = 1970
-	maximumYear = 2199
 )
 
 // IsBlank reports whether text has only white space.
@@ -42,20 +35,5 @@ func NormalizeErrorCodes(codes []string) []string {
 func ValidateRequiredText(fieldErrors *problem.FieldErrors, field, text string) {
 	if IsBlank(text) {
 		fieldErrors.Add(field, "required")
-	}
-}
-
-// ValidateYear adds an error on field when a date or instant is outside the supported years.
-func ValidateYear(fieldErrors *problem.FieldErrors, field string, value time.Time) {
-	if year := value.UTC().Year(); year < minimumYear || year > maximumYear {
-		fieldErrors.Add(field, "out_of_range")
-	}
-}
-
-// ValidateNotInFuture adds an error on field when instant is more than 5 minutes after now.
-func ValidateNotInFuture(fieldErrors *problem.FieldErrors, field string, instant, now time.Time) {
-	const clockTolerance = 5 * time.Minute
-	if instant.After(now.Add(clockTolerance)) {
-		fieldErrors.Add(field, "in_future")
 	}
 }

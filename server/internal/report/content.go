@@ -9,11 +9,12 @@ import (
 	"uptower/internal/problem"
 )
 
+// clockTolerance is how far ended_at may be ahead of the server's clock.
+const clockTolerance = 5 * time.Minute
+
 // prepareContent validates fields and returns them as they are stored.
 func prepareContent(fields api.ReportFields, now time.Time) (api.ReportContent, error) {
 	var fieldErrors problem.FieldErrors
-	fieldrecord.ValidateYear(&fieldErrors, "started_at", fields.StartedAt)
-	fieldrecord.ValidateYear(&fieldErrors, "ended_at", fields.EndedAt)
 	if fields.Status == api.SubmissionStatusSubmitted {
 		validateSubmission(&fieldErrors, fields, now)
 	}
@@ -41,6 +42,8 @@ func validateSubmission(fieldErrors *problem.FieldErrors, fields api.ReportField
 	if fields.EndedAt.Before(fields.StartedAt) {
 		fieldErrors.Add("ended_at", "before_start")
 	}
-	fieldrecord.ValidateNotInFuture(fieldErrors, "ended_at", fields.EndedAt, now)
+	if fields.EndedAt.After(now.Add(clockTolerance)) {
+		fieldErrors.Add("ended_at", "in_future")
+	}
 	fieldrecord.ValidateRequiredText(fieldErrors, "solution", fields.Solution)
 }

@@ -21,7 +21,7 @@ func Create(ctx context.Context, tx *changetracking.Transaction, caller access.C
 	if err := tx.LockRecordSite(ctx, caller, api.RecordTypeTurbine, input.TurbineID); err != nil {
 		return api.Task{}, err
 	}
-	if err := dispatch.ValidateTaskFields(ctx, tx, input.Title, input.DueDate, input.TemplateVersionID); err != nil {
+	if err := dispatch.ValidateTaskFields(ctx, tx, input.Title, input.TemplateVersionID); err != nil {
 		return api.Task{}, err
 	}
 	if err := assignment.Validate(ctx, tx); err != nil {

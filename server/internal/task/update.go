@@ -22,7 +22,7 @@ func Update(ctx context.Context, tx *changetracking.Transaction, caller access.C
 	if err != nil {
 		return api.Task{}, err
 	}
-	if err := dispatch.ValidateTaskFields(ctx, tx, input.Title, input.DueDate, input.TemplateVersionID); err != nil {
+	if err := dispatch.ValidateTaskFields(ctx, tx, input.Title, input.TemplateVersionID); err != nil {
 		return api.Task{}, err
 	}
 	if previous.SourceInspectionID != nil && input.TurbineID != previous.TurbineID {
