@@ -1,0 +1,16 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"uptower/api"
+	"uptower/internal/changefeed"
+)
+
+// ListChanges implements GET /sync/changes.
+func (h *Handlers) ListChanges(c *gin.Context, params api.ListChangesParams) {
+	page, err := changefeed.ReadPage(c.Request.Context(), h.Pool, getCaller(c), params, h.Now())
+	respond(c, http.StatusOK, page, err)
+}
