@@ -1,0 +1,31 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone has neither scroll bar gutters nor an outline around the focused input. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}
+
+/* react-native-web's modals and spinners use CSS animations, which ignore this preference. */
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation-duration: 1ms !important;
+    animation-iteration-count: 1 !important;
+  }
+}

@@ -1,0 +1,8 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+export const PREVIEW_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/preview');
+export const BINARY_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/bin');
+export const DEV_SERVER_BINARY = path.join(BINARY_DIRECTORY, 'dev');
