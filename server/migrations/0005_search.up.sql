@@ -23,14 +23,9 @@ CREATE FUNCTION split_search_words(content text) RETURNS text[]
 LANGUAGE sql STABLE PARALLEL SAFE
 RETURN array_remove(
     regexp_split_to_array(
-        regexp_replace(lower(unaccent(content)), '\m([a-z])/|[-_]([0-9])', '\1\2', 'g'),
+        regexp_replace(lower(unaccent(content)), '\m([a-z])/|([a-z])[-_]([0-9])', '\1\2\3', 'g'),
         '[^[:alnum:]]+'),
     '')::varchar(60)[];
-
--- A tag is indexed as one word, so that a rename can replace it.
-CREATE FUNCTION build_tag_words(tag text) RETURNS text[]
-LANGUAGE sql STABLE PARALLEL SAFE
-RETURN array_remove(ARRAY[array_to_string(split_search_words(tag), '')], '');
 
 -- History
 
@@ -39,8 +34,8 @@ CREATE VIEW history_sources AS
 SELECT source.id, type, reference_number, source.site_id, turbine_id, user_id, task_id, occurred_at,
        left(title, 200) AS title, left(summary, 200) AS summary, error_codes, revision,
        failed_item_count, task_status, category, awaiting_review,
-       array_to_tsvector(build_tag_words(turbines.tag) || split_search_words(concat_ws(' ',
-           reference_number, array_to_string(error_codes, ' '), title, summary, other_text
+       array_to_tsvector(split_search_words(concat_ws(' ',
+           tag, reference_number, array_to_string(error_codes, ' '), title, summary, other_text
        ))) AS search_vector
 FROM (
     SELECT id, 'report' AS type, reference_number, site_id, turbine_id, author_id AS user_id,
@@ -84,7 +79,7 @@ JOIN turbines ON turbines.id = source.turbine_id;
 
 -- history_sources, materialised by the triggers below, so that a page of mixed records is one
 -- index scan.
-CREATE TABLE history_entries (LIKE history_sources, PRIMARY KEY (id));
+CREATE TABLE history_entries (LIKE history_sources, PRIMARY KEY (id)) WITH (fillfactor = 90);
 CREATE INDEX history_entries_time_index ON history_entries (occurred_at, id);
 CREATE INDEX history_entries_site_index ON history_entries (site_id, occurred_at, id);
 CREATE INDEX history_entries_turbine_index ON history_entries (turbine_id, occurred_at, id);
@@ -108,26 +103,32 @@ DECLARE
     record_id   uuid := coalesce(NEW.id, OLD.id);
     record_type text := TG_ARGV[0];
 BEGIN
-    INSERT INTO history_entries
-    SELECT * FROM history_sources WHERE type = record_type AND id = record_id
-    ON CONFLICT (id) DO UPDATE SET
-        site_id = excluded.site_id,
-        turbine_id = excluded.turbine_id,
-        user_id = excluded.user_id,
-        task_id = excluded.task_id,
-        occurred_at = excluded.occurred_at,
-        title = excluded.title,
-        summary = excluded.summary,
-        error_codes = excluded.error_codes,
-        revision = excluded.revision,
-        failed_item_count = excluded.failed_item_count,
-        task_status = excluded.task_status,
-        category = excluded.category,
-        awaiting_review = excluded.awaiting_review,
-        search_vector = excluded.search_vector;
-    IF NOT FOUND THEN
-        DELETE FROM history_entries WHERE id = record_id;
+    -- An update in place leaves the indexes alone when only a status or a review changed.
+    IF TG_OP <> 'INSERT' THEN
+        UPDATE history_entries entry SET
+            turbine_id = source.turbine_id,
+            user_id = source.user_id,
+            task_id = source.task_id,
+            occurred_at = source.occurred_at,
+            title = source.title,
+            summary = source.summary,
+            error_codes = source.error_codes,
+            revision = source.revision,
+            task_status = source.task_status,
+            category = source.category,
+            awaiting_review = source.awaiting_review,
+            search_vector = source.search_vector
+        FROM history_sources source
+        WHERE entry.type = record_type AND entry.id = record_id
+            AND source.type = record_type AND source.id = record_id;
+        IF FOUND THEN
+            RETURN NULL;
+        END IF;
+        DELETE FROM history_entries WHERE type = record_type AND id = record_id;
     END IF;
+    -- The primary key refuses an id that a record of another type already has.
+    INSERT INTO history_entries
+    SELECT * FROM history_sources WHERE type = record_type AND id = record_id;
     RETURN NULL;
 END
 $$;
@@ -142,6 +143,20 @@ CREATE TRIGGER refresh_history_entry AFTER INSERT OR UPDATE OR DELETE ON day_log
 CREATE CONSTRAINT TRIGGER refresh_history_entry AFTER INSERT OR UPDATE OR DELETE ON inspections
     DEFERRABLE INITIALLY DEFERRED
     FOR EACH ROW EXECUTE FUNCTION refresh_history_entry('inspection');
+
+CREATE FUNCTION reindex_turbine_history() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE history_entries entry
+    SET search_vector = (
+        SELECT search_vector FROM history_sources WHERE type = entry.type AND id = entry.id)
+    WHERE turbine_id = NEW.id;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER reindex_turbine_history AFTER UPDATE ON turbines
+    FOR EACH ROW WHEN (OLD.tag <> NEW.tag) EXECUTE FUNCTION reindex_turbine_history();
 
 -- Vocabulary
 

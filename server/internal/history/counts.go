@@ -1,0 +1,75 @@
+package history
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"uptower/api"
+)
+
+// CodeCount is the number of reports with one error code on one turbine model.
+type CodeCount struct {
+	Code  string
+	Model string
+	// Description is from the catalogue, or else the newest report's problem.
+	Description    string
+	ReportCount    int
+	NewestReportID uuid.UUID
+}
+
+// TurbineCount is the number of entries on one turbine.
+type TurbineCount struct {
+	TurbineID  uuid.UUID
+	EntryCount int
+}
+
+// CountCodes returns the most reported codes. Models are counted apart, because a code means
+// something else on another model.
+func (r Reader) CountCodes(ctx context.Context, filter Filter, limit int) ([]CodeCount, error) {
+	condition, args := filter.WithTypes(api.HistoryTypeReport).buildCondition(r.caller)
+	args["limit"] = limit
+	return queryRows[CodeCount](ctx, r, "count error codes", `
+		SELECT totals.code, totals.model, report_count, newest.id AS newest_report_id,
+			coalesce(definition.description, newest.title) AS description
+		FROM (
+			SELECT code, min(model) AS model, sum(report_count)::integer AS report_count, max(newest_at) AS newest_at
+			FROM (
+				SELECT turbine_id, code, count(*) AS report_count, max(occurred_at) AS newest_at
+				FROM (SELECT turbine_id, occurred_at, unnest(error_codes) AS code FROM history_entries entry WHERE `+condition+`) codes
+				GROUP BY turbine_id, code
+			) turbine_totals
+			JOIN turbines ON turbines.id = turbine_id
+			GROUP BY code, lower(model)
+			ORDER BY report_count DESC, newest_at DESC, code LIMIT @limit
+		) totals
+		CROSS JOIN LATERAL (
+			SELECT id, title FROM history_entries entry
+			WHERE `+condition+` AND occurred_at = newest_at AND totals.code = ANY(error_codes) LIMIT 1
+		) newest
+		LEFT JOIN error_code_definitions definition
+			ON lower(definition.model) = lower(totals.model) AND definition.code = totals.code
+		ORDER BY report_count DESC, newest_at DESC, totals.code`, args)
+}
+
+// CountByTurbine counts the entries that have every term of query, which may be the zero value.
+// The turbine with the most entries is first.
+func (r Reader) CountByTurbine(ctx context.Context, filter Filter, query TextQuery) ([]TurbineCount, error) {
+	condition, args := filter.buildCondition(r.caller)
+	if len(query.terms) > 0 {
+		condition += ` AND search_vector @@ @all_terms::tsquery`
+		args["all_terms"] = query.formatConjunction()
+	}
+	return queryRows[TurbineCount](ctx, r, "count entries by turbine", `
+		SELECT turbine_id, count(*) AS entry_count FROM history_entries entry WHERE `+condition+`
+		GROUP BY turbine_id ORDER BY entry_count DESC, max(occurred_at) DESC`, args)
+}
+
+// SumEntryCounts returns the total over all turbines.
+func SumEntryCounts(counts []TurbineCount) int {
+	total := 0
+	for _, count := range counts {
+		total += count.EntryCount
+	}
+	return total
+}
