@@ -1,0 +1,116 @@
+package question
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// Intent is the kind of answer that a question asks for.
+type Intent string
+
+// The intents, each with a question that has it.
+const (
+	IntentHelp            Intent = "help"             // What can you do?
+	IntentRecurringFaults Intent = "recurring_faults" // What keeps failing?
+	IntentPastFixes       Intent = "past_fixes"       // What fixed E-104?
+	IntentCodeMeaning     Intent = "code_meaning"     // What does E-104 mean?
+	IntentLastOccurrence  Intent = "last_occurrence"  // When was the filter last changed?
+	IntentCount           Intent = "count"            // How often has the yaw motor tripped?
+	IntentTurbineRanking  Intent = "turbine_ranking"  // Which turbines have had E-104?
+	IntentOpenFindings    Intent = "open_findings"    // What is still open?
+	IntentRecentWork      Intent = "recent_work"      // What was done lately?
+)
+
+// intentPatterns are in order of precedence.
+var intentPatterns = []struct {
+	intent  Intent
+	pattern *regexp.Regexp
+}{
+	{IntentHelp, regexp.MustCompile(`^(hi|hello|hey|help|thanks|thank you|ok|okay|what can (you do|i ask( you)?)|who are you)$`)},
+	{IntentCodeMeaning, compileWords(`means?|meaning|stands? for|definition|define`)},
+	{IntentTurbineRanking, compileWords(`(which|what|worst) (other )?(turbines?|machines?|units?)|where else`)},
+	{IntentOpenFindings, compileWords(`findings?|outstanding|unresolved|unfinished|backlog|pending|overdue|follow.?ups?|left to do|` +
+		`still (open|needs?|to)|needs? (doing|attention|fixing)|(anything|what|what is) open|failed (items?|checks?)|` +
+		`open (tasks?|items?|issues?|work|jobs?|defects?|faults?|points?|actions?)`)},
+	{IntentRecurringFaults, compileWords(`re-?(oc)?cur\w*|repeat\w*|keeps?|kept|again|over and over|(comes?|coming) back|` +
+		`common\w*|frequent|regular\w*|usual\w*|typical\w*|always|constantly|chronic|persistent\w*|patterns?|trends?|tends?|prone|` +
+		`(most|so) (often|frequently|reported|of)|the most$|mostly|top \d+|worst|biggest|weak (spots?|points?)|(un)?reliab\w*`)},
+	{IntentCount, compileWords(`how (many|often|frequently)|number of|counts?|frequency|tally`)},
+	{IntentLastOccurrence, compileWords(`when (was|were|did|has|have)|^(and )?when$|how long (ago|since)|last|latest|newest|most recent(ly)?`)},
+	{IntentPastFixes, compileWords(`fix\w*|(re)?solv\w*|solutions?|cured?|troubleshoot\w*|what (do|did|should|can) \w+ (do|check|try)`)},
+	{IntentRecentWork, compileWords(`recent\w*|lately|history|happen\w*|summar\w*|overview|going on|work(ed)?|done|reports?|status`)},
+}
+
+func compileWords(alternatives string) *regexp.Regexp {
+	return regexp.MustCompile(`\b(?:` + alternatives + `)\b`)
+}
+
+// matchIntent returns "" when the phrasing has no cue.
+func matchIntent(phrasing string) Intent {
+	for _, candidate := range intentPatterns {
+		if candidate.pattern.MatchString(phrasing) {
+			return candidate.intent
+		}
+	}
+	return ""
+}
+
+// resolveIntent sets the intent, and takes from previous what a follow-up question leaves out.
+func resolveIntent(subject Subject, phrasing string, previous Subject) Subject {
+	subject.Intent = matchIntent(phrasing)
+	if !subject.Topic.IsEmpty() {
+		if subject.Intent == "" {
+			subject.Intent = IntentPastFixes
+		}
+		return subject
+	}
+
+	words := strings.Fields(phrasing)
+	mentionsFaults := slices.ContainsFunc(words, faultWords.contains)
+	refersBack := !previous.Topic.IsEmpty() && slices.ContainsFunc(words, pronouns.contains)
+	isGeneral := !refersBack && (mentionsFaults || slices.ContainsFunc(words, recordWords.contains) || previous.Topic.IsEmpty())
+	switch subject.Intent {
+	case IntentHelp, IntentRecurringFaults, IntentOpenFindings:
+	case IntentRecentWork:
+		if mentionsFaults && !strings.Contains(phrasing, "recent") && !strings.Contains(phrasing, "lately") {
+			subject.Intent = IntentRecurringFaults
+		}
+	case IntentPastFixes, IntentCodeMeaning, IntentCount, IntentLastOccurrence, IntentTurbineRanking:
+		if isGeneral {
+			subject.Intent = generalIntents[subject.Intent]
+		} else {
+			subject.Topic = previous.Topic
+		}
+	default:
+		return resolveMissingIntent(subject, mentionsFaults, previous)
+	}
+	return subject
+}
+
+// generalIntents gives the nearest answer to a question that needs a topic and has none.
+var generalIntents = map[Intent]Intent{
+	IntentPastFixes:      IntentRecentWork,
+	IntentLastOccurrence: IntentRecentWork,
+	IntentCodeMeaning:    IntentRecurringFaults,
+	IntentCount:          IntentRecurringFaults,
+	IntentTurbineRanking: IntentTurbineRanking,
+}
+
+func resolveMissingIntent(subject Subject, mentionsFaults bool, previous Subject) Subject {
+	changesFilter := !subject.Scope.isEmpty() || subject.Period.Label != ""
+	switch {
+	case mentionsFaults:
+		subject.Intent = IntentRecurringFaults
+	case changesFilter && previous.Intent == IntentRecurringFaults:
+		// Its stored topic is the top fault of the answer, which was not part of the question.
+		subject.Intent = IntentRecurringFaults
+	case changesFilter && previous.Intent != "" && previous.Intent != IntentHelp && len(previous.Topic.References) == 0:
+		subject.Intent, subject.Topic = previous.Intent, previous.Topic
+	case !changesFilter && !previous.Topic.IsEmpty():
+		subject.Intent, subject.Topic = IntentPastFixes, previous.Topic
+	default:
+		subject.Intent = IntentRecentWork
+	}
+	return subject
+}
