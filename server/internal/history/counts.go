@@ -24,6 +24,25 @@ type TurbineCount struct {
 	EntryCount int
 }
 
+// ReportCount is a number of reports, with the newest of them.
+type ReportCount struct {
+	Count     int
+	NewestIDs []uuid.UUID
+}
+
+// CountReports counts the reports, and lists up to limit of them.
+func (r Reader) CountReports(ctx context.Context, filter Filter, limit int) (ReportCount, error) {
+	condition, args := filter.WithTypes(api.HistoryTypeReport).buildCondition(r.caller)
+	args["limit"] = limit
+	counts, err := queryRows[ReportCount](ctx, r, "count reports", `
+		WITH matches AS MATERIALIZED (SELECT id, occurred_at FROM history_entries entry WHERE `+condition+`)
+		SELECT count(*), ARRAY(SELECT id FROM matches entry`+newestFirst+` LIMIT @limit) AS newest_ids FROM matches`, args)
+	if err != nil {
+		return ReportCount{}, err
+	}
+	return counts[0], nil
+}
+
 // CountCodes returns the most reported codes. Models are counted apart, because a code means
 // something else on another model.
 func (r Reader) CountCodes(ctx context.Context, filter Filter, limit int) ([]CodeCount, error) {

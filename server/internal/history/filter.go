@@ -15,7 +15,9 @@ import (
 type Filter struct {
 	SiteID     *uuid.UUID
 	TurbineIDs []uuid.UUID
-	TaskID     *uuid.UUID
+	// SameModel replaces TurbineIDs by the other turbines of their models.
+	SameModel bool
+	TaskID    *uuid.UUID
 	// ErrorCode matches exactly, ignoring case.
 	ErrorCode string
 	Types     []api.HistoryType
@@ -28,6 +30,12 @@ type Filter struct {
 }
 
 const siteDateSQL = `(entry.occurred_at AT TIME ZONE (SELECT timezone FROM sites WHERE id = entry.site_id))::date`
+
+// An unknown model is empty, and matches no other turbine.
+const sameModelSQL = `
+	SELECT id FROM turbines
+	WHERE id <> ALL(@turbine_ids)
+		AND lower(model) IN (SELECT lower(model) FROM turbines WHERE id = ANY(@turbine_ids) AND model <> '')`
 
 // buildCondition returns a SQL condition on "history_entries entry" and its arguments. Every query
 // of this package uses it, so it is the one place that enforces what the caller may read.
@@ -47,7 +55,9 @@ func (f Filter) buildCondition(caller access.Caller) (string, pgx.NamedArgs) {
 	} else if !f.IncludeDayLogs {
 		conditions = append(conditions, `entry.type <> 'day_log'`)
 	}
-	if len(f.TurbineIDs) > 0 {
+	if f.SameModel {
+		addCondition(`entry.turbine_id IN (`+sameModelSQL+`)`, "turbine_ids", f.TurbineIDs)
+	} else if len(f.TurbineIDs) > 0 {
 		conditions = append(conditions, buildMembership(args, "turbine_id", f.TurbineIDs))
 	}
 	if f.TaskID != nil {
