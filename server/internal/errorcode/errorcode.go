@@ -13,6 +13,7 @@ import (
 
 	"uptower/api"
 	"uptower/internal/access"
+	"uptower/internal/changetracking"
 	"uptower/internal/database"
 	"uptower/internal/problem"
 )
@@ -31,36 +32,47 @@ func ListDefinitions(ctx context.Context, querier database.Querier, caller acces
 	return definitions, nil
 }
 
+// FindDefinitions returns what code means on each of models, which are in lower case.
+func FindDefinitions(ctx context.Context, querier database.Querier, code string, models []string) ([]api.ErrorCodeDefinition, error) {
+	definitions, err := database.QueryAll(ctx, querier, pgx.RowToStructByName[api.ErrorCodeDefinition], `
+		SELECT id, model, code, description FROM error_code_definitions
+		WHERE lower(model) = ANY($1) AND code = $2 ORDER BY lower(model)`, models, code)
+	if err != nil {
+		return nil, fmt.Errorf("find definitions of error code %s: %w", code, err)
+	}
+	return definitions, nil
+}
+
 // CreateDefinition adds a code to a model's catalogue.
-func CreateDefinition(ctx context.Context, querier database.Querier, caller access.Caller, input api.ErrorCodeDefinition) (api.ErrorCodeDefinition, error) {
-	return writeDefinition(ctx, querier, caller, input,
+func CreateDefinition(ctx context.Context, tx pgx.Tx, caller access.Caller, input api.ErrorCodeDefinition) (api.ErrorCodeDefinition, error) {
+	return writeDefinition(ctx, tx, caller, input,
 		`INSERT INTO error_code_definitions (id, model, code, description) VALUES ($1, $2, $3, $4)`)
 }
 
 // UpdateDefinition replaces the fields of a catalogue entry.
-func UpdateDefinition(ctx context.Context, querier database.Querier, caller access.Caller, id uuid.UUID, input api.ErrorCodeFields) (api.ErrorCodeDefinition, error) {
+func UpdateDefinition(ctx context.Context, tx pgx.Tx, caller access.Caller, id uuid.UUID, input api.ErrorCodeFields) (api.ErrorCodeDefinition, error) {
 	definition := api.ErrorCodeDefinition{ID: id, Model: input.Model, Code: input.Code, Description: input.Description}
-	return writeDefinition(ctx, querier, caller, definition,
+	return writeDefinition(ctx, tx, caller, definition,
 		`UPDATE error_code_definitions SET model = $2, code = $3, description = $4 WHERE id = $1`)
 }
 
 // DeleteDefinition removes a catalogue entry. Reports keep the code.
-func DeleteDefinition(ctx context.Context, querier database.Querier, caller access.Caller, id uuid.UUID) error {
+func DeleteDefinition(ctx context.Context, tx pgx.Tx, caller access.Caller, id uuid.UUID) error {
 	if err := caller.RequireSupervisor(); err != nil {
 		return err
 	}
-	result, err := querier.Exec(ctx, `DELETE FROM error_code_definitions WHERE id = $1`, id)
+	result, err := tx.Exec(ctx, `DELETE FROM error_code_definitions WHERE id = $1`, id)
 	if err != nil {
 		return fmt.Errorf("delete error code definition %s: %w", id, err)
 	}
 	if result.RowsAffected() == 0 {
 		return problem.NotFound("error code")
 	}
-	return nil
+	return changetracking.SignalReferenceChanged(ctx, tx)
 }
 
 // writeDefinition validates input and runs statement with its id, model, code and description.
-func writeDefinition(ctx context.Context, querier database.Querier, caller access.Caller, input api.ErrorCodeDefinition, statement string) (api.ErrorCodeDefinition, error) {
+func writeDefinition(ctx context.Context, tx pgx.Tx, caller access.Caller, input api.ErrorCodeDefinition, statement string) (api.ErrorCodeDefinition, error) {
 	if err := caller.RequireSupervisor(); err != nil {
 		return api.ErrorCodeDefinition{}, err
 	}
@@ -76,7 +88,7 @@ func writeDefinition(ctx context.Context, querier database.Querier, caller acces
 		return api.ErrorCodeDefinition{}, err
 	}
 
-	definition, err := database.QueryOne(ctx, querier, pgx.RowToStructByName[api.ErrorCodeDefinition],
+	definition, err := database.QueryOne(ctx, tx, pgx.RowToStructByName[api.ErrorCodeDefinition],
 		statement+` RETURNING id, model, code, description`, input.ID, model, strings.ToUpper(input.Code), description)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
@@ -86,5 +98,5 @@ func writeDefinition(ctx context.Context, querier database.Querier, caller acces
 	case err != nil:
 		return definition, fmt.Errorf("write error code definition %s: %w", input.ID, err)
 	}
-	return definition, nil
+	return definition, changetracking.SignalReferenceChanged(ctx, tx)
 }

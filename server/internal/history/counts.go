@@ -2,10 +2,13 @@ package history
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"uptower/api"
+	"uptower/internal/database"
 )
 
 // CodeCount is the number of reports with one error code on one turbine model.
@@ -43,11 +46,11 @@ func (r Reader) CountReports(ctx context.Context, filter Filter, limit int) (Rep
 	return counts[0], nil
 }
 
-// CountCodes returns the most reported codes. Models are counted apart, because a code means
-// something else on another model.
+// CountCodes returns the most reported codes, or only the filter's code if it has one. Models are
+// counted apart, because a code means something else on another model.
 func (r Reader) CountCodes(ctx context.Context, filter Filter, limit int) ([]CodeCount, error) {
 	condition, args := filter.WithTypes(api.HistoryTypeReport).buildCondition(r.caller)
-	args["limit"] = limit
+	args["code"], args["limit"] = filter.ErrorCode, limit
 	return queryRows[CodeCount](ctx, r, "count error codes", `
 		SELECT totals.code, totals.model, report_count, newest.id AS newest_report_id,
 			coalesce(definition.description, newest.title) AS description
@@ -56,6 +59,7 @@ func (r Reader) CountCodes(ctx context.Context, filter Filter, limit int) ([]Cod
 			FROM (
 				SELECT turbine_id, code, count(*) AS report_count, max(occurred_at) AS newest_at
 				FROM (SELECT turbine_id, occurred_at, unnest(error_codes) AS code FROM history_entries entry WHERE `+condition+`) codes
+				WHERE upper(@code) IN ('', code)
 				GROUP BY turbine_id, code
 			) turbine_totals
 			JOIN turbines ON turbines.id = turbine_id
@@ -91,4 +95,23 @@ func SumEntryCounts(counts []TurbineCount) int {
 		total += count.EntryCount
 	}
 	return total
+}
+
+// ListKnownCodes returns the candidates that the catalogue or a readable record contains.
+func (r Reader) ListKnownCodes(ctx context.Context, candidates []string) ([]string, error) {
+	if len(candidates) == 0 {
+		return nil, nil
+	}
+	condition, args := Filter{}.buildCondition(r.caller)
+	args["candidates"] = candidates
+	// count makes the planner use the code index. With EXISTS it expects an early hit, and reads
+	// the whole table for a code that nobody has reported.
+	codes, err := database.QueryAll(ctx, r.querier, pgx.RowTo[string], `
+		SELECT candidate FROM unnest(@candidates::text[]) candidate
+		WHERE EXISTS (SELECT FROM error_code_definitions WHERE code = candidate)
+			OR (SELECT count(*) FROM history_entries entry WHERE error_codes @> ARRAY[candidate] AND `+condition+`) > 0`, args)
+	if err != nil {
+		return nil, fmt.Errorf("list known error codes: %w", err)
+	}
+	return codes, nil
 }

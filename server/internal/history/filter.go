@@ -17,7 +17,9 @@ type Filter struct {
 	TurbineIDs []uuid.UUID
 	// SameModel replaces TurbineIDs by the other turbines of their models.
 	SameModel bool
-	TaskID    *uuid.UUID
+	// Model matches ignoring case. An empty one selects the turbines whose model is unknown.
+	Model  *string
+	TaskID *uuid.UUID
 	// ErrorCode matches exactly, ignoring case.
 	ErrorCode string
 	Types     []api.HistoryType
@@ -25,6 +27,8 @@ type Filter struct {
 	StartDate      *api.CalendarDate
 	EndDate        *api.CalendarDate
 	AwaitingReview bool
+	// Unfinished selects the tasks that are neither completed nor cancelled.
+	Unfinished bool
 	// IncludeDayLogs has no effect when Types is set.
 	IncludeDayLogs bool
 }
@@ -59,6 +63,12 @@ func (f Filter) buildCondition(caller access.Caller) (string, pgx.NamedArgs) {
 		addCondition(`entry.turbine_id IN (`+sameModelSQL+`)`, "turbine_ids", f.TurbineIDs)
 	} else if len(f.TurbineIDs) > 0 {
 		conditions = append(conditions, buildMembership(args, "turbine_id", f.TurbineIDs))
+	}
+	if f.Model != nil {
+		addCondition(`entry.turbine_id IN (SELECT id FROM turbines WHERE lower(model) = lower(@model))`, "model", f.Model)
+	}
+	if f.Unfinished {
+		conditions = append(conditions, `entry.task_status NOT IN ('completed', 'cancelled')`)
 	}
 	if f.TaskID != nil {
 		addCondition(`entry.task_id = @task_id`, "task_id", f.TaskID)
