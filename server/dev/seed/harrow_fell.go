@@ -1,10 +1,15 @@
 package seed
 
 import (
+	"context"
 	"slices"
+
+	"github.com/google/uuid"
 
 	"uptower/api"
 	"uptower/internal/access"
+	"uptower/internal/changetracking"
+	"uptower/internal/planning"
 )
 
 var harrowFellLayout = siteLayout{
@@ -23,6 +28,7 @@ func planHarrowFell(s *site) {
 	planBladeDay(s, s.technicians[2])
 	planSensorDay(s, s.technicians[3])
 	planDispatchBacklog(s)
+	planRecurringService(s)
 
 	holdStart := addMinutes(s.getShiftStart(4), 540)
 	holdID := s.addNotice(api.NoticeKindWeatherHold, "Lightning within 30 km. Leave the towers and wait in the vans.", holdStart, s.technicians)
@@ -144,4 +150,17 @@ func planDispatchBacklog(s *site) {
 	s.newJob(1, s.technicians[2]).
 		assignTask(describeTask(api.TaskPriorityNormal, "No signal from the turbine", "Missing from the control room since midnight."), s.getShiftStart(6), 0).
 		moveTask(api.TaskStatusCancelled, addMinutes(s.getShiftStart(6), 40), "The fault was a network switch in the substation")
+}
+
+func planRecurringService(s *site) {
+	at, checklist := s.getShiftStart(30), s.content.service
+	plan := api.ServicePlan{
+		ID: uuid.New(), SiteID: s.id, TurbineIds: []uuid.UUID{s.turbineIDs[3], s.turbineIDs[10], s.turbineIDs[14], s.turbineIDs[18]},
+		Title: checklist.Name, Description: checklist.Description, Priority: api.TaskPriorityNormal,
+		DueDate: s.getDate(s.now.AddDate(0, 0, 35)), CrewID: &s.crews[0].ID, TemplateVersionID: &checklist.versionID,
+		Recurrence: &api.Recurrence{Interval: 6, Unit: api.RecurrenceUnitMonth},
+	}
+	s.addStep(at, func(ctx context.Context, tx *changetracking.Transaction) (any, error) {
+		return planning.Create(ctx, tx, s.supervisor, plan, at)
+	})
 }

@@ -18,7 +18,7 @@ const (
 
 // TextQuery is search text in which each word has been expanded to its stored variants.
 type TextQuery struct {
-	text  string
+	Text  string
 	terms []term
 }
 
@@ -67,7 +67,7 @@ const expandWordsSQL = `
 func (r Reader) ParseText(ctx context.Context, text string) (TextQuery, error) {
 	words, err := queryRows[queryWord](ctx, r, "expand search words", expandWordsSQL,
 		pgx.NamedArgs{"text": text, "word_limit": 2 * maxTermCount})
-	return TextQuery{text: text, terms: buildTerms(words)}, err
+	return TextQuery{Text: text, terms: buildTerms(words)}, err
 }
 
 func buildTerms(words []queryWord) []term {

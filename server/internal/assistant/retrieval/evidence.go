@@ -61,7 +61,9 @@ type Fault struct {
 
 // TextMatches are the records that match the search words.
 type TextMatches struct {
-	IDs []uuid.UUID
+	// Text is the words that were matched, which can be fewer than those of the question.
+	Text string
+	IDs  []uuid.UUID
 	// IsPartial means that the records have only some of the words.
 	IsPartial bool
 	// ElsewhereIDs are matching records outside the question's turbines.
