@@ -12,13 +12,16 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
+	"uptower/dev/seed"
 	"uptower/internal/application"
 	"uptower/internal/secret"
 )
 
 const (
 	defaultListenAddress = "127.0.0.1:8080"
+	accountsPath         = "../dev/accounts.json"
 	// Fixed, so that sessions and enrolments survive a restart.
 	secretKey = "development-only-secret-key-0123456789"
 )
@@ -41,6 +44,10 @@ func runServer() error {
 	defer pool.Close()
 	keys, err := secret.DeriveKeys(secretKey)
 	if err != nil {
+		return err
+	}
+
+	if err := seed.Load(ctx, pool, keys, accountsPath, time.Now()); err != nil {
 		return err
 	}
 

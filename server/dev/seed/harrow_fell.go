@@ -37,17 +37,19 @@ func planHarrowFell(s *site) {
 }
 
 func planHarrowFellHistory(s *site) {
+	lastServiceDaysAgo := []int{49, 96, 143, 19, 66, 2, 180, 36, 83, 146, 6, 53, 101, 147, 24, 70, 117, 149}
 	for number := 1; number <= s.turbineCount; number++ {
-		if number != featuredTurbineNumber {
-			s.addInspections(number, s.content.service, 2+(number*47)%171, 3)
+		serviceCount := 3
+		if number == featuredTurbineNumber {
+			serviceCount = 5
 		}
+		s.addInspections(number, s.content.service, lastServiceDaysAgo[number-1], serviceCount)
 		if number%3 == 0 {
 			s.addInspections(number, s.content.bladeInspection, 20*number, 1)
 		} else if number%3 == 1 {
 			s.addInspections(number, s.content.safetyCheck, 350-21*number, 1)
 		}
 	}
-	s.addInspections(featuredTurbineNumber, s.content.service, 180, 5)
 	s.addPastInspection(featuredTurbineNumber, s.content.bladeInspection, 100, 0.25)
 
 	oilPressure, pitchBattery := s.getFault("E-311"), s.getFault("E-104")
