@@ -5,6 +5,7 @@ package main
 import (
 	"cmp"
 	"context"
+	"flag"
 	"fmt"
 	"log/slog"
 	"math"
@@ -34,6 +35,9 @@ func main() {
 }
 
 func runServer() error {
+	isMediaInMemory := flag.Bool("in-memory-media", false, "keep attachments in memory instead of in MEDIA_STORE")
+	flag.Parse()
+
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
@@ -46,6 +50,11 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	mediaStore, err := openMediaStore(ctx, *isMediaInMemory)
+	if err != nil {
+		return err
+	}
+	defer func() { _ = mediaStore.Close() }()
 
 	if err := seed.Load(ctx, pool, keys, accountsPath, time.Now()); err != nil {
 		return err
@@ -54,6 +63,7 @@ func runServer() error {
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	options := application.NewOptions(pool, keys, logger)
 	options.MailSender = logMailSender{}
+	options.MediaStore = mediaStore
 	// Every preview tab and load generator has the loopback address.
 	options.AddressRequestLimit = math.MaxInt32
 	app, err := application.New(options)

@@ -11,10 +11,12 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
+	"gocloud.dev/blob/memblob"
 	"golang.org/x/crypto/bcrypt"
 
 	"uptower/internal/application"
 	"uptower/internal/databasetest"
+	"uptower/internal/mediastore"
 	"uptower/internal/secret"
 )
 
@@ -55,6 +57,7 @@ func StartServer(t testing.TB, databaseURL string, clock *Clock, configure ...fu
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	options := application.NewOptions(pool, keys, logger)
 	options.Now = clock.Now
+	options.MediaStore = mediastore.New(memblob.OpenBucket(nil))
 	options.PasswordHashCost = bcrypt.MinCost
 	for _, configureOptions := range configure {
 		configureOptions(&options)

@@ -12,6 +12,7 @@ import (
 	"uptower/internal/httpapi"
 	"uptower/internal/jobs"
 	"uptower/internal/mail"
+	"uptower/internal/mediastore"
 	"uptower/internal/secret"
 )
 
@@ -21,6 +22,8 @@ type Options struct {
 	Keys   *secret.Keys
 	Logger *slog.Logger
 	Now    func() time.Time
+	// MediaStore is required, and has no default.
+	MediaStore *mediastore.Store
 	// MailSender is nil when the server sends no mail.
 	MailSender       mail.Sender
 	PasswordHashCost int
@@ -65,11 +68,12 @@ func New(options Options) (*Application, error) {
 		AddressRequestLimit: options.AddressRequestLimit,
 	}
 	handler, err := httpapi.NewRouter(&httpapi.Handlers{
-		Pool:      options.Pool,
-		Now:       options.Now,
-		Logger:    options.Logger,
-		Auth:      authService,
-		MailQueue: mailQueue,
+		Pool:       options.Pool,
+		Now:        options.Now,
+		Logger:     options.Logger,
+		Auth:       authService,
+		MediaStore: options.MediaStore,
+		MailQueue:  mailQueue,
 	}, options.TrustedProxies)
 	if err != nil {
 		return nil, err
@@ -78,7 +82,7 @@ func New(options Options) (*Application, error) {
 		Pool:   options.Pool,
 		Now:    options.Now,
 		Logger: options.Logger,
-		Jobs:   jobs.ListJobs(mailQueue),
+		Jobs:   jobs.ListJobs(mailQueue, options.MediaStore),
 	}
 	return &Application{Handler: handler, Auth: authService, Scheduler: scheduler, options: options}, nil
 }

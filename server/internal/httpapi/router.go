@@ -15,6 +15,7 @@ import (
 
 	"uptower/internal/auth"
 	"uptower/internal/mail"
+	"uptower/internal/mediastore"
 	"uptower/internal/problem"
 )
 
@@ -30,11 +31,12 @@ func init() {
 type Handlers struct {
 	ServerInterface
 
-	Pool      *pgxpool.Pool
-	Now       func() time.Time
-	Logger    *slog.Logger
-	Auth      *auth.Service
-	MailQueue *mail.Queue
+	Pool       *pgxpool.Pool
+	Now        func() time.Time
+	Logger     *slog.Logger
+	Auth       *auth.Service
+	MailQueue  *mail.Queue
+	MediaStore *mediastore.Store
 }
 
 // NewRouter returns the API's handler. X-Forwarded-For is believed only from trustedProxies.
