@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"uptower/internal/auth"
+	"uptower/internal/changefeed"
 	"uptower/internal/httpapi"
 	"uptower/internal/jobs"
 	"uptower/internal/mail"
@@ -40,6 +41,7 @@ type Application struct {
 	Handler   http.Handler
 	Auth      *auth.Service
 	Scheduler *jobs.Scheduler
+	hub       *changefeed.Hub
 	options   Options
 }
 
@@ -67,6 +69,7 @@ func New(options Options) (*Application, error) {
 		PasswordHashCost:    options.PasswordHashCost,
 		AddressRequestLimit: options.AddressRequestLimit,
 	}
+	hub := changefeed.NewHub(options.Pool, authService, options.Now, options.Logger)
 	handler, err := httpapi.NewRouter(&httpapi.Handlers{
 		Pool:       options.Pool,
 		Now:        options.Now,
@@ -74,6 +77,7 @@ func New(options Options) (*Application, error) {
 		Auth:       authService,
 		MediaStore: options.MediaStore,
 		MailQueue:  mailQueue,
+		Hub:        hub,
 	}, options.TrustedProxies)
 	if err != nil {
 		return nil, err
@@ -84,7 +88,7 @@ func New(options Options) (*Application, error) {
 		Logger: options.Logger,
 		Jobs:   jobs.ListJobs(mailQueue, options.MediaStore),
 	}
-	return &Application{Handler: handler, Auth: authService, Scheduler: scheduler, options: options}, nil
+	return &Application{Handler: handler, Auth: authService, Scheduler: scheduler, hub: hub, options: options}, nil
 }
 
 // getCurrentTime has PostgreSQL's precision, so that a time is the same before and after storage.

@@ -14,3 +14,10 @@ func (h *Handlers) ListChanges(c *gin.Context, params api.ListChangesParams) {
 	page, err := changefeed.ReadPage(c.Request.Context(), h.Pool, getCaller(c), params, h.Now())
 	respond(c, http.StatusOK, page, err)
 }
+
+// StreamSignals implements GET /sync/signals.
+func (h *Handlers) StreamSignals(c *gin.Context) {
+	if err := h.Hub.ServeWebSocket(c.Writer, c.Request); err != nil {
+		respondError(c, err)
+	}
+}

@@ -14,6 +14,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"uptower/internal/auth"
+	"uptower/internal/changefeed"
 	"uptower/internal/mail"
 	"uptower/internal/mediastore"
 	"uptower/internal/problem"
@@ -36,6 +37,7 @@ type Handlers struct {
 	Logger     *slog.Logger
 	Auth       *auth.Service
 	MailQueue  *mail.Queue
+	Hub        *changefeed.Hub
 	MediaStore *mediastore.Store
 }
 
