@@ -3,9 +3,9 @@ package changetracking
 import "time"
 
 // ResolveOccurredAt returns when the user acted. It is now when the device sent no time, or one
-// that only a wrong clock produces, because a wrong clock must not cost the user their work.
+// in the future, because a wrong clock must not cost the user their work.
 func ResolveOccurredAt(occurredAt *time.Time, now time.Time) time.Time {
-	if occurredAt == nil || occurredAt.After(now) || occurredAt.Unix() < 0 {
+	if occurredAt == nil || occurredAt.After(now) {
 		return NormalizeInstant(now)
 	}
 	return NormalizeInstant(*occurredAt)
