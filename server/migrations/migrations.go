@@ -5,6 +5,7 @@ import (
 	"embed"
 	"errors"
 	"fmt"
+	"io/fs"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
@@ -30,6 +31,34 @@ func Apply(databaseURL string) error {
 		return fmt.Errorf("apply migrations: %w", migrationErr)
 	}
 	return closeErr
+}
+
+// RequireApplied fails unless the database has every embedded migration. A newer database is
+// accepted, so that a replica can restart during a rolling upgrade.
+func RequireApplied(databaseURL string) error {
+	migrator, err := newMigrator(databaseURL)
+	if err != nil {
+		return err
+	}
+	version, isDirty, versionErr := migrator.Version()
+	closeErr := errors.Join(migrator.Close())
+	switch {
+	case versionErr != nil && !errors.Is(versionErr, migrate.ErrNilVersion):
+		return fmt.Errorf("read schema version: %w", versionErr)
+	case isDirty:
+		return fmt.Errorf("migration %d did not finish: see docs/operations/upgrades.md", version)
+	case version < getLatestVersion():
+		return fmt.Errorf("schema version is %d, expected %d: run `uptower migrate`", version, getLatestVersion())
+	default:
+		return closeErr
+	}
+}
+
+// getLatestVersion relies on consecutive numbering, which a test enforces.
+func getLatestVersion() uint {
+	// Glob fails only for a malformed pattern.
+	fileNames, _ := fs.Glob(Files, "*.up.sql")
+	return uint(len(fileNames))
 }
 
 func newMigrator(databaseURL string) (*migrate.Migrate, error) {

@@ -9,9 +9,11 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 
 	"uptower/api"
+	"uptower/internal/database"
 	"uptower/internal/problem"
 )
 
@@ -31,6 +33,12 @@ func respondNoContent(c *gin.Context, err error) {
 		return
 	}
 	c.Status(http.StatusNoContent)
+}
+
+// respondInTransaction responds with the result of write, once its transaction has committed.
+func (h *Handlers) respondInTransaction(c *gin.Context, status int, write func(tx pgx.Tx) (any, error)) {
+	body, err := database.Transact(c.Request.Context(), h.Pool, write)
+	respond(c, status, body, err)
 }
 
 // respondError sends an RFC 9457 problem document. An unexpected error is logged and not disclosed.
