@@ -135,7 +135,11 @@ func (r *retriever) collectTurbineCounts(ctx context.Context, filter history.Fil
 }
 
 func (r *retriever) collectRecentWork(ctx context.Context) error {
-	items, err := r.reader.ListNewest(ctx, r.filter, listLength)
+	filter := r.filter
+	if r.evidence.Subject.Intent == question.IntentRecurringFaults {
+		filter = filter.WithTypes(api.HistoryTypeReport)
+	}
+	items, err := r.reader.ListNewest(ctx, filter, listLength)
 	r.evidence.RecentIDs = history.ListIDs(items)
 	return err
 }
