@@ -15,6 +15,7 @@ import (
 	"syscall"
 	"time"
 
+	"uptower/dev/fakeassistant"
 	"uptower/dev/seed"
 	"uptower/internal/application"
 	"uptower/internal/secret"
@@ -36,6 +37,7 @@ func main() {
 
 func runServer() error {
 	isMediaInMemory := flag.Bool("in-memory-media", false, "keep attachments in memory instead of in MEDIA_STORE")
+	isAssistantFake := flag.Bool("fake-assistant", false, "answer every question with the newest reports")
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -64,6 +66,9 @@ func runServer() error {
 	options := application.NewOptions(pool, keys, logger)
 	options.MailSender = logMailSender{}
 	options.MediaStore = mediaStore
+	if *isAssistantFake {
+		options.AssistantProvider = fakeassistant.Provider{}
+	}
 	// Every preview tab and load generator has the loopback address.
 	options.AddressRequestLimit = math.MaxInt32
 	app, err := application.New(options)

@@ -8,6 +8,8 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"uptower/internal/assistant"
+	"uptower/internal/assistant/provider"
 	"uptower/internal/auth"
 	"uptower/internal/changefeed"
 	"uptower/internal/httpapi"
@@ -33,7 +35,10 @@ type Options struct {
 	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is used.
 	TrustedProxies []string
 	// ReadTimeout limits the time to receive a request, except for an authenticated upload.
-	ReadTimeout time.Duration
+	ReadTimeout       time.Duration
+	AssistantProvider provider.AssistantProvider
+	// AssistantTimeout limits the time that AssistantProvider may take for one answer.
+	AssistantTimeout time.Duration
 }
 
 // Application is a wired server.
@@ -55,6 +60,8 @@ func NewOptions(pool *pgxpool.Pool, keys *secret.Keys, logger *slog.Logger) Opti
 		PasswordHashCost:    12,
 		AddressRequestLimit: 1000,
 		ReadTimeout:         2 * time.Minute,
+		AssistantProvider:   provider.RecordComposer{},
+		AssistantTimeout:    assistant.DefaultAnswerTimeout,
 	}
 }
 
@@ -69,6 +76,13 @@ func New(options Options) (*Application, error) {
 		PasswordHashCost:    options.PasswordHashCost,
 		AddressRequestLimit: options.AddressRequestLimit,
 	}
+	assistantService := &assistant.Service{
+		Pool:          options.Pool,
+		Provider:      options.AssistantProvider,
+		AnswerTimeout: options.AssistantTimeout,
+		Now:           options.Now,
+		Logger:        options.Logger,
+	}
 	hub := changefeed.NewHub(options.Pool, authService, options.Now, options.Logger)
 	handler, err := httpapi.NewRouter(&httpapi.Handlers{
 		Pool:       options.Pool,
@@ -78,6 +92,7 @@ func New(options Options) (*Application, error) {
 		MediaStore: options.MediaStore,
 		MailQueue:  mailQueue,
 		Hub:        hub,
+		Assistant:  assistantService,
 	}, options.TrustedProxies)
 	if err != nil {
 		return nil, err

@@ -13,6 +13,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"uptower/internal/assistant"
 	"uptower/internal/auth"
 	"uptower/internal/changefeed"
 	"uptower/internal/mail"
@@ -39,6 +40,7 @@ type Handlers struct {
 	MailQueue  *mail.Queue
 	Hub        *changefeed.Hub
 	MediaStore *mediastore.Store
+	Assistant  *assistant.Service
 }
 
 // NewRouter returns the API's handler. X-Forwarded-For is believed only from trustedProxies.
