@@ -1,0 +1,73 @@
+import type { InspectionCreate, InspectionResultInput } from '../../api/generated';
+import type { OutboxChange, OutboxWrite } from '../../redux/outbox/types';
+import { selectRecord } from '../../redux/records/selectors';
+import { selectReferenceLookup } from '../../redux/referenceData/selectors';
+import {
+  buildItem,
+  isCreated,
+  listItemsOf,
+  listSupersededSaves,
+  planAppend,
+  planDeletion,
+  planReplacement,
+  requireRecord,
+  type PlanContext,
+  type WriteTarget,
+} from './itemBuilder';
+
+function getTarget({ state }: PlanContext, inspection: InspectionCreate): WriteTarget {
+  const { id, turbine_id, template_version_id, task_id } = inspection;
+  return {
+    id,
+    site_id: requireRecord(state, 'turbine', turbine_id).site_id,
+    turbine_id,
+    reference_number: selectRecord(state, 'inspection', id)?.reference_number,
+    summary: selectReferenceLookup(state).templates.get(template_version_id)?.name ?? '',
+    prerequisiteId: task_id ?? undefined,
+  };
+}
+
+/** Keeps each item's last answer under its first ID, which its attachments refer to. */
+function mergeAnswers(
+  earlierAnswers: InspectionResultInput[],
+  newAnswers: InspectionResultInput[],
+): InspectionResultInput[] {
+  const answersByKey = new Map(earlierAnswers.map(answer => [answer.item_key, answer]));
+  for (const { id, item_key, result, note, reading } of newAnswers) {
+    const firstId = answersByKey.get(item_key)?.id ?? id;
+    answersByKey.set(item_key, { id: firstId, item_key, result, note, reading });
+  }
+  return [...answersByKey.values()];
+}
+
+/** `input.results` needs only the answers that changed. */
+export function planInspectionSave(context: PlanContext, input: InspectionCreate): OutboxChange {
+  const { state } = context;
+  const { id, turbine_id, task_id, template_version_id, started_at, status } = input;
+  const saves = listItemsOf(state, id, ['createInspection', 'updateInspection']);
+  const replacedItems = listSupersededSaves(saves);
+  const isRepeatedSubmission = status === 'submitted' && saves.at(-1)?.payload.status === status;
+  if (isRepeatedSubmission && replacedItems.length === 0) {
+    return {};
+  }
+
+  const earlierAnswers = replacedItems.flatMap(item => item.payload.results);
+  const results = mergeAnswers(earlierAnswers, input.results);
+  const write: OutboxWrite = isCreated(state, 'inspection', id, replacedItems)
+    ? { operation: 'updateInspection', payload: { status, results } }
+    : {
+        operation: 'createInspection',
+        payload: { id, turbine_id, task_id, template_version_id, started_at, status, results },
+      };
+  return planReplacement(buildItem(context, getTarget(context, input), write), replacedItems);
+}
+
+export function planInspectionDeletion(context: PlanContext, inspectionId: string): OutboxChange {
+  const inspection = requireRecord(context.state, 'inspection', inspectionId);
+  return planDeletion(context, getTarget(context, inspection), 'deleteInspection');
+}
+
+export function planInspectionReview(context: PlanContext, inspectionId: string): OutboxChange {
+  const target = getTarget(context, requireRecord(context.state, 'inspection', inspectionId));
+  return planAppend(context, target, { operation: 'reviewInspection', payload: {} });
+}
