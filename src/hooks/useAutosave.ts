@@ -19,13 +19,7 @@ export function useAutosave<TValue>(key: string): Autosave<TValue> {
   const [error, setError] = useState<ApiError>();
 
   useEffect(() => {
-    autosaves.read<TValue>(key).then(
-      value => setLoaded({ key, value }),
-      readError => {
-        setError(toApiError(readError));
-        setLoaded({ key });
-      },
-    );
+    void autosaves.read<TValue>(key).then(value => setLoaded({ key, value }));
   }, [autosaves, key]);
 
   const save = useCallback(

@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { selectUnsyncedCount } from '../redux/outbox/selectors';
+import { selectFailedCount, selectUnsyncedCount } from '../redux/outbox/selectors';
 import type { SyncStatus } from '../redux/syncStatus/slice';
 import { useServices } from '../services/ServicesContext';
 import { useAppSelector } from './useRuntime';
@@ -21,4 +21,15 @@ export function useUnsyncedCount(): number {
 
 export function useSyncStatus(): SyncStatus {
   return useAppSelector(state => state.syncStatus);
+}
+
+/** Counts the edits and files that are no longer being tried. */
+export function useFailedCount(): number {
+  return useAppSelector(selectFailedCount);
+}
+
+/** False while the phone is offline or the latest pull failed. */
+export function useIsServerReachable(): boolean {
+  const hasPullFailed = useAppSelector(state => state.syncStatus.lastError !== undefined);
+  return useIsOnline() && !hasPullFailed;
 }

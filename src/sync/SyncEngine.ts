@@ -43,7 +43,7 @@ export class SyncEngine {
   ) {
     this.signals = new SignalConnection(context.services);
     this.sender = new OutboxSender(context, outbox, cache, {
-      onRetryDue: () => this.requestPass(),
+      onRetryDue: () => void this.requestPass(),
       onItemFailed: () => (this.isFullPullRequested = true),
     });
   }
@@ -53,16 +53,16 @@ export class SyncEngine {
     this.stop();
     this.subscriptions = [
       services.connectivity.subscribe(isOnline =>
-        isOnline ? this.reconnect() : this.passController?.abort(),
+        isOnline ? void this.reconnect() : this.passController?.abort(),
       ),
-      services.appLifecycle.subscribe(isForeground => isForeground && this.reconnect()),
+      services.appLifecycle.subscribe(isForeground => isForeground && void this.reconnect()),
       this.signals.onSignal(signal => this.handleSignal(signal)),
       this.signals.onUnauthorized(() => connection.handleUnauthorized(token)),
     ];
     const url = `${connection.getServerUrl().replace(/^http/, 'ws')}/sync/signals`;
     this.signals.connect({ url, token });
     this.schedulePoll();
-    this.reconnect();
+    void this.reconnect();
   }
 
   stop(): void {
@@ -101,16 +101,16 @@ export class SyncEngine {
   private schedulePoll(): void {
     this.cancelPollTimer = this.context.services.clock.setTimeout(() => {
       this.schedulePoll();
-      this.synchronize();
+      void this.synchronize();
     }, POLL_INTERVAL_MS);
   }
 
   private handleSignal({ type, site_id }: Signal): void {
     if (type === 'site_changed' && site_id) {
       this.changedSiteIds.add(site_id);
-      this.requestPass();
+      void this.requestPass();
     } else if (type !== 'notification') {
-      this.synchronize();
+      void this.synchronize();
     }
   }
 
@@ -154,7 +154,7 @@ export class SyncEngine {
       if (lastError) {
         // The phone can report a connection throughout an outage, so this is a reconnect too.
         this.isRequeueRequested = true;
-        this.requestPass();
+        void this.requestPass();
       }
     } else if (siteIds.length > 0) {
       await this.puller.pullSites(siteIds, signal);

@@ -9,7 +9,7 @@ import { getCorrectedTime } from './correctedClock';
 import { Outbox } from './outbox/Outbox';
 import { ChangePuller } from './pull/ChangePuller';
 import { fetchRecord, isFetchable } from './pull/fetchRecord';
-import { runInBackground } from './runInBackground';
+import { logFailure } from './logFailure';
 import { AutosaveStore } from './storage/AutosaveStore';
 import {
   createUserStorage,
@@ -54,7 +54,7 @@ export class Workspace {
     this.context = {
       ...appContext,
       workStorage: work,
-      requestSync: () => this.engine.synchronize(),
+      requestSync: () => void this.engine.synchronize(),
     };
     this.autosaves = new AutosaveStore(work);
     this.outbox = new Outbox(this.context);
@@ -65,7 +65,7 @@ export class Workspace {
 
   /** Loads what the first screen needs. Its cost does not depend on the size of the history. */
   async load(): Promise<void> {
-    await Promise.all([this.outbox.load(), this.puller.load()]);
+    await Promise.all([this.outbox.load(), this.autosaves.load(), this.puller.load()]);
     await this.cache.loadCurrent();
   }
 
@@ -73,7 +73,7 @@ export class Workspace {
     this.stop();
     this.engine.start(token);
     this.cancelHistoryTimer = this.context.services.clock.setTimeout(
-      () => runInBackground('cache maintenance', this.maintainCache()),
+      () => void logFailure('cache maintenance', this.maintainCache()),
       HISTORY_LOAD_DELAY_MS,
     );
   }
@@ -110,12 +110,12 @@ export class Workspace {
     const occurredAt = toInstant(getCorrectedTime(this.context));
     const change = await this.outbox.update(state => plan({ state, occurredAt }));
     if (!isChecklistAnswer(change)) {
-      this.engine.requestPass();
+      void this.engine.requestPass();
     } else if (!this.isAnswerBatchScheduled) {
       this.isAnswerBatchScheduled = true;
       this.context.services.clock.setTimeout(() => {
         this.isAnswerBatchScheduled = false;
-        this.engine.requestPass();
+        void this.engine.requestPass();
       }, ANSWER_BATCH_DELAY_MS);
     }
   }

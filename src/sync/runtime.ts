@@ -4,7 +4,7 @@ import type { ApiConnection } from '../api/sendRequest';
 import { lockChanged } from '../redux/session/slice';
 import { createStore, type AppStore } from '../redux/store';
 import type { AppServices } from '../services/AppServices';
-import { runInBackground } from './runInBackground';
+import { logFailure } from './logFailure';
 import { createSessionActions, type SessionActions } from './session/createSessionActions';
 import { SessionManager } from './session/SessionManager';
 import { isLockDue } from './session/sessionRules';
@@ -39,7 +39,7 @@ function watchPushRegistration({ services, store }: AppContext): void {
     const isRequired = session.token !== undefined && preferences.notificationsEnabled;
     if (session.isRestored && isRequired !== isRegistered) {
       isRegistered = isRequired;
-      runInBackground(
+      void logFailure(
         'push registration',
         isRequired ? services.pushChannel.register() : services.pushChannel.unregister(),
       );

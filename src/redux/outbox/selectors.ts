@@ -7,8 +7,15 @@ export function isUserWork(item: OutboxItem): boolean {
   return item.operation !== 'markNotificationRead';
 }
 
+function isLaterConflict(item: OutboxItem, queue: OutboxItem[]): boolean {
+  const isTaskConflict = (other: OutboxItem) =>
+    other.status === 'conflict' && other.recordId === item.recordId;
+  return isTaskConflict(item) && queue.find(isTaskConflict) !== item;
+}
+
+/** What the user sees as unsynced. A task's first conflicting item represents its whole chain. */
 export const selectUnsyncedItems = createSelector([(state: RootState) => state.outbox], items =>
-  items.filter(isUserWork),
+  items.filter(item => isUserWork(item) && !isLaterConflict(item, items)),
 );
 
 export function selectUnsyncedCount(state: RootState): number {

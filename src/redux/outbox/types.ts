@@ -75,6 +75,7 @@ export interface OutboxLabel {
   summary: string;
   turbineTag?: string;
   referenceNumber?: api.ReferenceNumber;
+  templateVersionId?: string;
 }
 
 export type OutboxItem<TOperation extends Operation = Operation> = OutboxWrite<TOperation> & {

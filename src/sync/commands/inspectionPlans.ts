@@ -21,6 +21,7 @@ function getTarget({ state }: PlanContext, inspection: InspectionCreate): WriteT
     id,
     site_id: requireRecord(state, 'turbine', turbine_id).site_id,
     turbine_id,
+    template_version_id,
     reference_number: selectRecord(state, 'inspection', id)?.reference_number,
     summary: selectReferenceLookup(state).templates.get(template_version_id)?.name ?? '',
     prerequisiteId: task_id ?? undefined,

@@ -30,6 +30,7 @@ export interface WriteTarget {
   site_id: string;
   turbine_id?: string;
   reference_number?: string;
+  template_version_id?: string;
   summary: string;
   prerequisiteId?: string;
 }
@@ -65,6 +66,7 @@ export function buildItem(
       summary: [...target.summary].slice(0, MAX_SUMMARY_LENGTH).join(''),
       turbineTag: target.turbine_id && selectRecord(state, 'turbine', target.turbine_id)?.tag,
       referenceNumber: target.reference_number,
+      templateVersionId: target.template_version_id,
     },
     status: 'pending',
     wasSent: false,

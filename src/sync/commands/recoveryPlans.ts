@@ -12,7 +12,7 @@ import { planRequeue } from '../outbox/failurePlans';
 import type { PlanContext } from './itemBuilder';
 import { buildTaskItems } from './taskPlans';
 
-function listConflicts(state: RootState, taskId: string): VersionedItem[] {
+export function listConflicts(state: RootState, taskId: string): VersionedItem[] {
   return selectRecordItems(state, taskId)
     .filter(item => item.status === 'conflict')
     .filter(isVersioned);

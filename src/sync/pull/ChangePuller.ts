@@ -11,7 +11,7 @@ import { createEntries, listEntries } from '../cache/cacheEntries';
 import type { RecordCache } from '../cache/RecordCache';
 import { isOpen, listLinks } from '../cache/retention';
 import { getCorrectedTime, measureClockOffset } from '../correctedClock';
-import { runInBackground } from '../runInBackground';
+import { logFailure } from '../logFailure';
 import type { JsonStorage } from '../storage/JsonStorage';
 import type { AppContext } from '../SyncContext';
 import { fetchRecord } from './fetchRecord';
@@ -166,7 +166,7 @@ export class ChangePuller {
     !read_at && !selectConfirmedRecord(this.getState(), 'notification', id);
 
   private readonly deliverNotification = (notification: UserNotification): Promise<void> =>
-    runInBackground(
+    logFailure(
       `delivering notification ${notification.id}`,
       this.context.services.pushChannel.deliverMessage(notification),
     );

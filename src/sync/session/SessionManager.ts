@@ -9,7 +9,7 @@ import {
   type SessionEndReason,
 } from '../../redux/session/slice';
 import type { CancelTimer } from '../../services/Clock';
-import { runInBackground } from '../runInBackground';
+import { logFailure } from '../logFailure';
 import { SerialQueue } from '../SerialQueue';
 import { deleteCaches } from '../storage/userStorage';
 import type { AppContext } from '../SyncContext';
@@ -141,7 +141,7 @@ export class SessionManager {
   }
 
   private writeInBackground(write: () => Promise<void>): void {
-    runInBackground('storing the session', this.transitions.run(write));
+    void logFailure('storing the session', this.transitions.run(write));
   }
 
   private async activateStoredSession(): Promise<void> {
