@@ -24,7 +24,7 @@ const CONTROL_ROLES = [
  * to match part of one. Locators skip the screens and sheets that are behind the current one.
  */
 export class Phone {
-  /** The number of `tap` calls so far. */
+  /** The taps so far: one for each `tap`, and one for focusing the field of each `fill`. */
   tapCount = 0;
 
   constructor(
@@ -78,6 +78,7 @@ export class Phone {
 
   async fill(label: string | RegExp, text: string): Promise<void> {
     await this.getField(label).fill(text);
+    this.tapCount += 1;
   }
 
   /** Opens a route directly, for a test whose subject is not the way there. */

@@ -1,5 +1,5 @@
-import type { CalendarDate, Instant, Task, TaskPriority } from '../api/generated';
-import { MINUTE_MS, toMilliseconds } from './siteTime';
+import type { CalendarDate, Instant, Task, TaskPriority, Timezone } from '../api/generated';
+import { getSiteDate, MINUTE_MS, toMilliseconds } from './siteTime';
 import { isFinalStatus } from './taskTransitions';
 
 export type TimedTask = Pick<Task, 'status' | 'priority' | 'due_date' | 'created_at' | 'events'>;
@@ -27,6 +27,10 @@ export function calculateWorkDurationMs(task: TimedTask, nowMs: number): number 
 
 export function calculateStatusDurationMs(task: TimedTask, nowMs: number): number {
   return nowMs - toMilliseconds(getStatusStartTime(task));
+}
+
+export function hasStatusChangedToday(task: TimedTask, timezone: Timezone, nowMs: number): boolean {
+  return getSiteDate(getStatusStartTime(task), timezone) >= getSiteDate(nowMs, timezone);
 }
 
 export function isOverdue(task: TimedTask, today: CalendarDate): boolean {
