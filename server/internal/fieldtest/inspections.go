@@ -12,7 +12,7 @@ import (
 // BuildTemplate returns a valid input for a published template with the required item "bolts" and
 // the optional reading "pressure".
 func BuildTemplate(changes ...func(*api.TemplateCreate)) api.TemplateCreate {
-	return applyChanges(api.TemplateCreate{
+	return ApplyChanges(api.TemplateCreate{
 		ID: uuid.New(), Name: "6-month service", Published: true,
 		Sections: []api.ChecklistSection{{Title: "Nacelle", Items: []api.ChecklistItem{
 			{Key: "bolts", Text: "Yaw bolts are tight", Required: true},
@@ -38,7 +38,7 @@ func BuildResult(itemKey string, result api.ItemResult) api.InspectionResultInpu
 
 // BuildInspection returns a valid input for a submitted inspection in which "bolts" passed.
 func (s *Site) BuildInspection(template api.ChecklistTemplate, changes ...func(*api.InspectionCreate)) api.InspectionCreate {
-	return applyChanges(api.InspectionCreate{
+	return ApplyChanges(api.InspectionCreate{
 		ID: uuid.New(), TurbineID: s.Turbine.ID, TemplateVersionID: template.ID, StartedAt: s.Clock.Now(),
 		Status: api.SubmissionStatusSubmitted, Results: []api.InspectionResultInput{BuildResult("bolts", api.ItemResultPass)},
 	}, changes)

@@ -12,7 +12,7 @@ import (
 
 // BuildTask returns a valid input for a task assigned to Technician.
 func (s *Site) BuildTask(changes ...func(*api.TaskCreate)) api.TaskCreate {
-	return applyChanges(api.TaskCreate{
+	return ApplyChanges(api.TaskCreate{
 		ID: uuid.New(), TurbineID: s.Turbine.ID, Title: "Pitch fault", Priority: api.TaskPriorityNormal,
 		DueDate: api.CalendarDate{Time: s.Clock.Now()}, AssigneeID: &s.Technician.ID,
 	}, changes)
@@ -47,7 +47,7 @@ func TransitionTask(client *apitest.Client, task api.Task, statuses ...api.TaskS
 
 // BuildReport returns a valid input for a submitted report.
 func (s *Site) BuildReport(changes ...func(*api.ReportCreate)) api.ReportCreate {
-	return applyChanges(api.ReportCreate{
+	return ApplyChanges(api.ReportCreate{
 		ID: uuid.New(), TurbineID: s.Turbine.ID, ErrorCodes: []string{"E-104"},
 		StartedAt: s.Clock.Now().Add(-time.Hour), EndedAt: s.Clock.Now(),
 		Problem: "Pitch battery voltage low", Solution: "Replaced the battery", Status: api.SubmissionStatusSubmitted,
@@ -68,7 +68,7 @@ func (s *Site) CreateDraftReport() api.Report {
 
 // BuildDayLogEntry returns a valid input for an entry of today.
 func (s *Site) BuildDayLogEntry(changes ...func(*api.DayLogEntryCreate)) api.DayLogEntryCreate {
-	return applyChanges(api.DayLogEntryCreate{
+	return ApplyChanges(api.DayLogEntryCreate{
 		ID: uuid.New(), SiteID: s.ID, Date: api.CalendarDate{Time: s.Clock.Now()}, Time: "07:30",
 		Category: api.DayLogCategoryTravel, Note: "Drove to site",
 	}, changes)
@@ -92,7 +92,8 @@ func GetRecord[Record any](client *apitest.Client, collectionPath string, id uui
 	return apitest.Decode[Record](client.Get(collectionPath+"/"+id.String()), http.StatusOK)
 }
 
-func applyChanges[Input any](input Input, changes []func(*Input)) Input {
+// ApplyChanges returns input after each of changes has modified it.
+func ApplyChanges[Input any](input Input, changes []func(*Input)) Input {
 	for _, change := range changes {
 		change(&input)
 	}
