@@ -10,6 +10,7 @@ import { recordsSlice } from './records/slice';
 import { referenceDataSlice } from './referenceData/slice';
 import { sessionSlice } from './session/slice';
 import { syncStatusSlice } from './syncStatus/slice';
+import { uploadsSlice } from './uploads/slice';
 
 function createSliceReducer(services: AppServices) {
   return combineReducers({
@@ -24,6 +25,7 @@ function createSliceReducer(services: AppServices) {
     records: recordsSlice.reducer,
     outbox: outboxSlice.reducer,
     syncStatus: syncStatusSlice.reducer,
+    uploads: uploadsSlice.reducer,
   });
 }
 
