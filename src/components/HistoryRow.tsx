@@ -1,0 +1,42 @@
+import type { HistoryItem } from '../api/generated';
+import { formatSiteDate } from '../domain/siteTime';
+import { useNow } from '../hooks/useClock';
+import { useOpenRecord } from '../hooks/useOpenRecord';
+import { useCachedRecord } from '../hooks/useRecords';
+import { useSiteTimezone } from '../hooks/useReferenceData';
+import { formatErrorCodeList, getHistoryAppearance, getHistoryTitle } from './historyPresentation';
+import { SyncStateIndicator } from './SyncStateIndicator';
+import { AppText } from './ui/AppText';
+import { Badge } from './ui/Badge';
+import { CardRow } from './ui/CardRow';
+import { TurbineTag } from './ui/TurbineTag';
+
+interface Props {
+  item: HistoryItem;
+}
+
+/** A report, inspection or task in a list. Pressing it opens the record. */
+export function HistoryRow({ item }: Props) {
+  const openRecord = useOpenRecord();
+  const now = useNow();
+  const timezone = useSiteTimezone(item.site_id);
+  const turbine = useCachedRecord('turbine', item.turbine_id);
+  const syncState = useCachedRecord(item.type, item.id)?.syncState;
+  const details = [
+    item.reference_number,
+    formatErrorCodeList(item.error_codes),
+    formatSiteDate(item.occurred_at, timezone, now),
+  ];
+
+  return (
+    <CardRow
+      leading={turbine && <TurbineTag tag={turbine.tag} />}
+      title={getHistoryTitle(item)}
+      onPress={() => openRecord(item)}
+    >
+      <Badge {...getHistoryAppearance(item)} />
+      <AppText variant="secondary">{details.filter(Boolean).join(' · ')}</AppText>
+      <SyncStateIndicator syncState={syncState} />
+    </CardRow>
+  );
+}

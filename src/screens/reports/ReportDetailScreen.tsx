@@ -1,0 +1,61 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+
+import { RecordPlaceholderPage } from '../../components/RecordPlaceholderPage';
+import { RecordSyncNotice } from '../../components/RecordSyncNotice';
+import { ActionBar } from '../../components/ui/ActionBar';
+import { BarHeader } from '../../components/ui/BarHeader';
+import { Button } from '../../components/ui/Button';
+import { ScrollPage } from '../../components/ui/ScrollPage';
+import { MAX_REPORT_REVISION } from '../../domain/reportValidation';
+import { useRecord } from '../../hooks/useRecord';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useCurrentUser } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import { LinkedTaskRow } from './components/LinkedTaskRow';
+import { ReportBadges } from './components/ReportBadges';
+import { ReportContentView } from './components/ReportContentView';
+import { RequestedChangesBanner } from './components/RequestedChangesBanner';
+import { RevisionTimeline } from './components/RevisionTimeline';
+import { EDITOR_LABELS } from './editorLabels';
+import { getEditorMode } from './useReportSource';
+
+export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDetail'>) {
+  const { reportId } = route.params;
+  const user = useCurrentUser();
+  const { refresh } = useRefresh();
+  const lookup = useRecord('report', reportId);
+  const report = lookup.record;
+
+  if (!report) {
+    return <RecordPlaceholderPage subject="Report" result={lookup} />;
+  }
+
+  const mode = getEditorMode(report);
+  const isEditable =
+    report.author_id === user.id && (mode !== 'amendment' || report.revision < MAX_REPORT_REVISION);
+
+  return (
+    <ScrollPage
+      header={<BarHeader title="Report" subtitle={report.reference_number ?? 'Not sent yet'} />}
+      footer={
+        isEditable && (
+          <ActionBar>
+            <Button
+              icon={PencilLine}
+              label={EDITOR_LABELS[mode].title}
+              onPress={() => navigation.navigate('ReportEditor', { reportId })}
+            />
+          </ActionBar>
+        )
+      }
+      onRefresh={refresh}
+    >
+      <RecordSyncNotice recordId={reportId} />
+      <ReportBadges report={report} />
+      <RequestedChangesBanner review={report.review} />
+      <ReportContentView content={report} siteId={report.site_id} authorId={report.author_id} />
+      {report.task_id && <LinkedTaskRow taskId={report.task_id} />}
+      {report.status === 'submitted' && <RevisionTimeline report={report} />}
+    </ScrollPage>
+  );
+}

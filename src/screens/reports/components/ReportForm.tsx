@@ -1,0 +1,96 @@
+import { memo } from 'react';
+
+import { AutosaveFailureGuard } from '../../../components/AutosaveFailureGuard';
+import { ActionBar } from '../../../components/ui/ActionBar';
+import { BarHeader } from '../../../components/ui/BarHeader';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { FormTextField } from '../../../components/ui/FormTextField';
+import { ScrollPage } from '../../../components/ui/ScrollPage';
+import { useCachedRecord } from '../../../hooks/useRecords';
+import { EDITOR_LABELS } from '../editorLabels';
+import { useReportForm } from '../useReportForm';
+import type { ReportSource } from '../useReportSource';
+import { DiscardReportButton } from './DiscardReportButton';
+import { ReportEditorNotices } from './ReportEditorNotices';
+import { ReportFaultFields } from './ReportFaultFields';
+
+interface Props {
+  source: ReportSource;
+}
+
+/** Memoized because its parent observes the autosaves, which change with every keystroke. */
+export const ReportForm = memo(function ReportForm({ source }: Props) {
+  const { mode, report } = source;
+  const task = useCachedRecord('task', source.taskId);
+  const { form, autosave, saveAs } = useReportForm(source);
+  const { control } = form;
+  const { isDirty, isSubmitting, submitCount } = form.formState;
+  const hasInput = isDirty || source.autosave !== undefined || mode === 'draft';
+  const subtitle = [report?.reference_number, task && `For ${task.reference_number ?? task.title}`];
+
+  return (
+    <ScrollPage
+      submitCount={submitCount}
+      header={
+        <BarHeader
+          leading="close"
+          title={EDITOR_LABELS[mode].title}
+          subtitle={subtitle.filter(Boolean).join(' · ')}
+        >
+          {hasInput && <DiscardReportButton source={source} clearAutosave={autosave.clear} />}
+        </BarHeader>
+      }
+      footer={
+        <ActionBar>
+          {report?.status !== 'submitted' && (
+            <Button
+              variant="secondary"
+              label="Save draft"
+              disabled={isSubmitting}
+              onPress={() => saveAs('draft')}
+            />
+          )}
+          <Button
+            label={EDITOR_LABELS[mode].submit}
+            loading={isSubmitting}
+            onPress={() => saveAs('submitted')}
+          />
+        </ActionBar>
+      }
+    >
+      {autosave.error && !isSubmitting && <AutosaveFailureGuard />}
+      <ReportEditorNotices source={source} />
+      <ReportFaultFields
+        control={control}
+        siteId={report?.site_id ?? task?.site_id}
+        taskTurbineId={task?.turbine_id}
+      />
+      <Card>
+        <FormTextField
+          multiline
+          control={control}
+          name="problem"
+          label="Problem"
+          placeholder="What did you find?"
+          minLineCount={2}
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="solution"
+          label="Solution applied"
+          placeholder="What fixed it?"
+        />
+        <FormTextField
+          multiline
+          optional
+          control={control}
+          name="parts"
+          label="Parts used"
+          minLineCount={2}
+        />
+      </Card>
+    </ScrollPage>
+  );
+});
