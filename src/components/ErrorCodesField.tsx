@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { normalizeErrorCode, splitErrorCodes } from '../domain/errorCodes';
 import { suggestErrorCodes } from '../domain/errorCodeSuggestions';
@@ -10,13 +10,11 @@ import { radii, sizes, spacing } from '../theme/metrics';
 import { fontScaleLimits, typography } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { ErrorCodeChip } from './ErrorCodeChip';
+import { ERROR_CODE_INPUT_PROPS } from './errorCodeInputProps';
 import { FieldFrame, type FieldProps } from './ui/FieldFrame';
 import { Icon } from './ui/Icon';
 import { ListRow } from './ui/ListRow';
 import { useInputBoxStyle } from './ui/useInputBoxStyle';
-
-// Android keyboards that compose words duplicate letters when the app changes their case.
-const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 const EMPTY_INPUT = { text: '', repeatsChip: false };
 
@@ -84,21 +82,17 @@ export function ErrorCodesField({
         <TextInput
           aria-label={label}
           accessibilityHint={fieldProps.error}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          keyboardType={KEYBOARD_TYPE}
           maxFontSizeMultiplier={fontScaleLimits.content}
           placeholder="Add a code"
           placeholderTextColor={colors.textSecondary}
-          returnKeyType="done"
           value={typedText}
           onChangeText={handleChangeText}
           onSubmitEditing={() => updateCodes(value)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={styles.input}
+          {...ERROR_CODE_INPUT_PROPS}
         />
         {trailing}
       </View>
