@@ -7,10 +7,13 @@ import type {
   TimeOfDay,
   Timezone,
 } from '../api/generated';
+import { formatCount } from './formatCount';
 import {
+  MINUTE_MS,
   addDays,
   formatDuration,
   getSiteDate,
+  getSiteTime,
   parseSiteDateTime,
   toMilliseconds,
   type Timestamp,
@@ -62,6 +65,16 @@ export function calculateEntryDurationMs(entry: EntryTimes, timezone: Timezone):
   return Math.max(0, endMs - startMs);
 }
 
+/** Returns the `end_time` that makes an entry last `minuteCount` minutes. */
+export function calculateEndTime(
+  entry: EntryTimes,
+  minuteCount: number,
+  timezone: Timezone,
+): TimeOfDay {
+  const startMs = toMilliseconds(parseSiteDateTime(entry.date, entry.time, timezone));
+  return getSiteTime(startMs + minuteCount * MINUTE_MS, timezone);
+}
+
 /** Returns the categories that have logged time, longest first. */
 export function calculateCategoryTotals(
   entries: readonly DayLogEntry[],
@@ -83,7 +96,7 @@ export function sumDurationsMs(totals: readonly CategoryTotal[]): number {
 
 /** "3 entries · 2 h 40 min", "1 entry" or "No entries" */
 export function formatDaySummary(entryCount: number, totals: readonly CategoryTotal[]): string {
-  const countText = entryCount === 1 ? '1 entry' : `${entryCount || 'No'} entries`;
+  const countText = entryCount > 0 ? formatCount(entryCount, 'entry', 'entries') : 'No entries';
   return totals.length > 0 ? `${countText} · ${formatDuration(sumDurationsMs(totals))}` : countText;
 }
 

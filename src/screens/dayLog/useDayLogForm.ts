@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback, useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { describeError } from '../../api/errorMessages';
+import { useToast } from '../../components/ui/useToast';
+import { createId } from '../../domain/createId';
+import { dayLogEntrySchema, type DayLogFormValues } from '../../domain/dayLog';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { Autosave } from '../../hooks/useAutosave';
+import { useFieldCommands } from '../../hooks/useFieldCommands';
+
+export interface DayLogAutosave {
+  entryId: string;
+  values: DayLogFormValues;
+}
+
+export interface DayLogFormOptions {
+  /** Absent for a new entry. */
+  existingEntryId?: string;
+  defaultValues: DayLogFormValues;
+  /** Must be loaded. Its value replaces `defaultValues`. */
+  autosave: Autosave<DayLogAutosave>;
+}
+
+/** The editor's form state, stored on every change, and the command that saves the entry. */
+export function useDayLogForm({ existingEntryId, defaultValues, autosave }: DayLogFormOptions) {
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { saveDayLogEntry } = useFieldCommands();
+  const { savedValue, save, clear } = autosave;
+  const [entryId] = useState(() => existingEntryId ?? savedValue?.entryId ?? createId());
+  const form = useForm<DayLogFormValues>({
+    defaultValues: savedValue?.values ?? defaultValues,
+    resolver: zodResolver(dayLogEntrySchema),
+  });
+  const { getValues, subscribe } = form;
+
+  const saveInput = useCallback(
+    () => void save({ entryId, values: getValues() }),
+    [save, entryId, getValues],
+  );
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: saveInput }),
+    [subscribe, saveInput],
+  );
+
+  const submit = form.handleSubmit(async values => {
+    try {
+      await saveDayLogEntry({
+        ...values,
+        id: entryId,
+        note: values.note.trim(),
+        end_time: values.end_time || undefined,
+        turbine_id: values.turbine_id || undefined,
+      });
+      await clear();
+      showToast(existingEntryId ? 'Entry saved' : 'Entry added');
+      navigation.goBack();
+    } catch (error) {
+      showToast(describeError(error), { tone: 'danger' });
+    }
+  });
+
+  return { form, entryId, submit };
+}
