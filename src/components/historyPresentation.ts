@@ -7,6 +7,7 @@ import {
 } from '../theme/appearances';
 
 const MAX_LISTED_CODE_COUNT = 2;
+const MAX_TITLE_LENGTH = 80;
 
 /** Describes the item's outcome: a task's status, an inspection's failures or a report's revision. */
 export function getHistoryAppearance(item: HistoryItem): Appearance {
@@ -28,7 +29,10 @@ export function getHistoryTitle(item: HistoryItem): string {
   const { label } = item.category
     ? dayLogCategoryAppearances[item.category]
     : historyTypeAppearances[item.type];
-  return (item.title || item.summary || label).replace(/\s+/g, ' ');
+  const title = (item.title || item.summary || label).replace(/\s+/g, ' ');
+  return title.length > MAX_TITLE_LENGTH
+    ? `${title.slice(0, MAX_TITLE_LENGTH).replace(/ \S*$/, '')}…`
+    : title;
 }
 
 /** "E-104, E-311 +2" */

@@ -1,5 +1,5 @@
 export type TurbineRoutes = {
   Turbines: undefined;
   TurbineDetail: { turbineId: string };
-  TurbineEditor: { turbineId?: string } | undefined;
+  TurbineEditor: { turbineId?: string; siteId?: string } | undefined;
 };

@@ -1,0 +1,69 @@
+import type { ReadingLimits, ReadingSeries } from '../../api/generated';
+import { toMilliseconds } from '../../domain/siteTime';
+
+/** The share of the value range that is added on a side without a limit. */
+const OPEN_SIDE_MARGIN = 0.2;
+
+export interface ChartPoint {
+  key: string;
+  x: number;
+  y: number;
+  isWithinLimits: boolean;
+}
+
+/** Coordinates are fractions of the plot area, from its top left corner. */
+export interface ChartLayout {
+  points: ChartPoint[];
+  /** The band of values within the limits. */
+  bandTop: number;
+  bandBottom: number;
+}
+
+export function isWithinLimits(
+  value: number,
+  { minimum = -Infinity, maximum = Infinity }: ReadingLimits,
+): boolean {
+  return value >= minimum && value <= maximum;
+}
+
+function calculateFraction(value: number, start: number, end: number): number {
+  return start === end ? 0.5 : (value - start) / (end - start);
+}
+
+/** Scales the plot so that every reading and both limits are in view. */
+export function calculateChartLayout({ points, limits }: ReadingSeries): ChartLayout {
+  const { minimum, maximum } = limits;
+  const values = [...points.map(point => point.value), minimum, maximum].filter(
+    value => value !== undefined,
+  );
+  const margin = (Math.max(...values) - Math.min(...values)) * OPEN_SIDE_MARGIN;
+  const topValue = Math.max(...values) + (maximum === undefined ? margin : 0);
+  const bottomValue = Math.min(...values) - (minimum === undefined ? margin : 0);
+  const timesMs = points.map(point => toMilliseconds(point.recorded_at));
+  const [startMs, endMs] = [Math.min(...timesMs), Math.max(...timesMs)];
+  const calculateY = (value: number) => 1 - calculateFraction(value, bottomValue, topValue);
+
+  return {
+    points: points.map(point => ({
+      key: point.inspection_id,
+      x: calculateFraction(toMilliseconds(point.recorded_at), startMs, endMs),
+      y: calculateY(point.value),
+      isWithinLimits: isWithinLimits(point.value, limits),
+    })),
+    bandTop: maximum === undefined ? 0 : calculateY(maximum),
+    bandBottom: minimum === undefined ? 1 : calculateY(minimum),
+  };
+}
+
+export function isLatestWithinLimits({ points, limits }: ReadingSeries): boolean {
+  return points.slice(-1).every(point => isWithinLimits(point.value, limits));
+}
+
+/** Readings that are out of their limits come first, then the longest series. */
+export function sortByRelevance(series: readonly ReadingSeries[]): ReadingSeries[] {
+  return [...series].sort(
+    (first, second) =>
+      Number(isLatestWithinLimits(first)) - Number(isLatestWithinLimits(second)) ||
+      second.points.length - first.points.length,
+  );
+}
