@@ -4,25 +4,24 @@ import {
   REPORT_AUTOSAVE_PREFIX,
   listUnfinishedReports,
   type ReportAutosave,
+  type UnfinishedReport,
 } from '../domain/reportDrafts';
 import { useAutosaves } from './useAutosaves';
 import { useCurrentRecords } from './useRecords';
 import { useCurrentUser } from './useSession';
 
 /** The user's report drafts, together with the input that the editor kept on this device. */
-export function useUnfinishedReports() {
+export function useUnfinishedReports(): UnfinishedReport[] {
   const userId = useCurrentUser().id;
   const reports = useCurrentRecords('report');
-  const { isLoaded, values: autosaves } = useAutosaves<ReportAutosave>(REPORT_AUTOSAVE_PREFIX);
+  const autosaves = useAutosaves<ReportAutosave>(REPORT_AUTOSAVE_PREFIX);
 
-  const unfinishedReports = useMemo(() => {
+  return useMemo(() => {
     const ownReports = reports.filter(report => report.author_id === userId);
     return listUnfinishedReports(ownReports, autosaves);
   }, [reports, autosaves, userId]);
-
-  return { isLoaded, unfinishedReports };
 }
 
 export function useDraftCount(): number {
-  return useUnfinishedReports().unfinishedReports.length;
+  return useUnfinishedReports().length;
 }

@@ -22,7 +22,7 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>) {
   const user = useCurrentUser();
   const { refresh } = useRefresh();
   const { isInitialLoad, lastError } = useSyncStatus();
-  const { isLoaded, unfinishedReports } = useUnfinishedReports();
+  const unfinishedReports = useUnfinishedReports();
   const reports = useCurrentRecords('report');
   const inspections = useCurrentRecords('inspection');
 
@@ -38,7 +38,7 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>) {
   ].filter(section => section.records.length > 0);
 
   const isEmpty = unfinishedReports.length + drafts.length === 0;
-  const isLoading = !isLoaded || (isInitialLoad && !lastError);
+  const isLoading = isInitialLoad && !lastError;
   const newReportAction = { label: 'New report', onPress: () => navigation.push('ReportEditor') };
 
   return (

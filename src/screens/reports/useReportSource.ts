@@ -44,7 +44,7 @@ export function useReportSource({
   const [source, setSource] = useState<ReportSource>();
   const getNow = useGetNow();
   const task = useCachedRecord('task', taskId);
-  const { isLoaded, unfinishedReports } = useUnfinishedReports();
+  const unfinishedReports = useUnfinishedReports();
 
   const unfinished = unfinishedReports.find(candidate =>
     reportId
@@ -55,10 +55,10 @@ export function useReportSource({
   const existingId = reportId ?? unfinished?.reportId;
   // Drafts are always cached, so the server has nothing to add to unsaved input.
   const requiredId = autosave?.kind === 'unsaved' ? undefined : existingId;
-  const lookup = useRecord('report', isLoaded && !source ? requiredId : undefined);
+  const lookup = useRecord('report', source ? undefined : requiredId);
   const report = useCachedRecord('report', existingId);
 
-  if (!source && isLoaded && (report || !requiredId)) {
+  if (!source && (report || !requiredId)) {
     const savedValues = autosave?.values ?? (report && toReportFormValues(report));
     setSource({
       mode: getEditorMode(report),
@@ -70,5 +70,5 @@ export function useReportSource({
     });
   }
 
-  return { source, lookup: isLoaded ? lookup : { ...lookup, status: 'loading' as const } };
+  return { source, lookup };
 }

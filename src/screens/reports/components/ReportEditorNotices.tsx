@@ -18,7 +18,7 @@ interface Props {
 export function ReportEditorNotices({ source }: Props) {
   const { mode, reportId, taskId, report, autosave } = source;
   const navigation = useAppNavigation();
-  const { unfinishedReports } = useUnfinishedReports();
+  const unfinishedReports = useUnfinishedReports();
   const otherDraftCount = unfinishedReports.filter(other => other.reportId !== reportId).length;
   const isBlankReport = mode === 'new' && !taskId && !autosave;
   const isInputStale = report && autosave && (autosave.baseRevision ?? 0) < report.revision;

@@ -1,4 +1,5 @@
-import { TaskRow } from '../../../components/tasks/TaskRow';
+import { HistoryRow } from '../../../components/HistoryRow';
+import { summarizeTask } from '../../../domain/historyItems';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { compareByUrgency } from '../../../domain/taskTiming';
 import { isFinalStatus } from '../../../domain/taskTransitions';
@@ -20,7 +21,7 @@ export function OpenTasks({ turbineId }: Props) {
     <>
       <SectionHeading title="Open tasks" count={tasks.length} />
       {tasks.map(task => (
-        <TaskRow key={task.id} task={task} showsAssignee />
+        <HistoryRow key={task.id} item={summarizeTask(task)} />
       ))}
     </>
   );
