@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import type { NotificationContent } from '../api/generated';
-import { runInBackground } from '../sync/runInBackground';
+import { logFailure } from '../sync/logFailure';
 import { useAppNavigation } from './useAppNavigation';
 import { useFieldCommands } from './useFieldCommands';
 import { useCurrentUser } from './useSession';
@@ -12,7 +12,7 @@ export function useOpenNotification(): (notification: NotificationContent) => vo
   const firstTab = useCurrentUser().role === 'supervisor' ? 'DispatchTab' : 'TodayTab';
 
   return ({ id, report_id, task_id, notice_id }) => {
-    void runInBackground(`marking notification ${id} read`, markNotificationRead(id));
+    void logFailure(`marking notification ${id} read`, markNotificationRead(id));
     // `push` keeps a record of the same type that is already open, with anything typed into it.
     if (report_id) {
       navigation.dispatch(StackActions.push('ReportDetail', { reportId: report_id }));
