@@ -21,6 +21,11 @@ const PERMISSION_STATUSES: Record<AuthorizationStatus, PermissionStatus> = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
 };
 
+/** A notification that fails to display is still in the app's own list. */
+function logFailure(error: unknown): void {
+  console.warn('system notification failed', error);
+}
+
 /**
  * Push without a vendor: a signal on the app's WebSocket becomes a local notification. Create it
  * while the bundle loads, because a tap can start the app with no component mounted.
@@ -34,9 +39,13 @@ export class NotifyKitPushChannel extends PushEvents implements PushChannel {
     private readonly appLifecycle: AppLifecycle,
   ) {
     super();
-    subscribeToNotifications(webSocketClient, message => void this.deliverMessage(message));
+    subscribeToNotifications(webSocketClient, message => {
+      this.deliverMessage(message).catch(logFailure);
+    });
     // The user may have granted permission in Settings meanwhile.
-    appLifecycle.subscribe(() => void this.startForegroundService());
+    appLifecycle.subscribe(() => {
+      this.startForegroundService().catch(logFailure);
+    });
 
     // Android runs JavaScript timers in the background only while this task is unfinished.
     notifee.registerForegroundService(
@@ -49,7 +58,9 @@ export class NotifyKitPushChannel extends PushEvents implements PushChannel {
     notifee.onBackgroundEvent(event => Promise.resolve(this.handleEvent(event)));
     // iOS reports the tap that launched the app as an ordinary event.
     if (Platform.OS === 'android') {
-      void notifee.getInitialNotification().then(initial => this.handleTap(initial?.notification));
+      notifee
+        .getInitialNotification()
+        .then(initial => this.handleTap(initial?.notification), logFailure);
     }
   }
 
