@@ -9,6 +9,7 @@ import type { NoticeRoutes } from '../screens/notices/routes';
 import type { NotificationRoutes } from '../screens/notifications/routes';
 import type { PeopleRoutes } from '../screens/people/routes';
 import type { PlanningRoutes } from '../screens/planning/routes';
+import type { ProfileRoutes } from '../screens/profile/routes';
 import type { ReportRoutes } from '../screens/reports/routes';
 import type { ReviewRoutes } from '../screens/review/routes';
 import type { SiteRoutes } from '../screens/sites/routes';
@@ -38,6 +39,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   NotificationRoutes &
   PeopleRoutes &
   PlanningRoutes &
+  ProfileRoutes &
   ReportRoutes &
   ReviewRoutes &
   SiteRoutes &

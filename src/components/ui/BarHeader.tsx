@@ -10,7 +10,8 @@ import { IconButton } from './IconButton';
 
 interface Props {
   title: string;
-  subtitle?: string;
+  /** Text, or a component that renders only text. */
+  subtitle?: ReactNode;
   /** Editors use `close`. */
   leading?: 'back' | 'close';
   /** Replaces the default, which is to go back. */

@@ -1,0 +1,30 @@
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import { useCallback, useEffect, useState } from 'react';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { useSessionActions } from '../../hooks/useSession';
+import { WelcomePage } from './components/WelcomePage';
+
+/** Prompts for biometrics on opening, and again on request. */
+export function UnlockScreen() {
+  const { unlock, beginReauthentication } = useSessionActions();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const promptForUnlock = useCallback(() => {
+    unlock().then(
+      isUnlocked => setHasFailed(!isUnlocked),
+      () => setHasFailed(true),
+    );
+  }, [unlock]);
+  useEffect(promptForUnlock, [promptForUnlock]);
+
+  return (
+    <WelcomePage subtitle="Unlock to continue your work">
+      {hasFailed && (
+        <Banner tone="warning" message="Still locked. Try again, or sign in with your password." />
+      )}
+      <Button icon={FingerprintPattern} label="Unlock" onPress={promptForUnlock} />
+      <Button variant="secondary" label="Use password" onPress={beginReauthentication} />
+    </WelcomePage>
+  );
+}

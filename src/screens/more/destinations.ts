@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { Role } from '../../api/generated';
+import type { RootRoutes } from '../../navigation/routes';
+
+/** The routes that open without parameters. */
+type DestinationRoute = {
+  [Name in keyof RootRoutes]: undefined extends RootRoutes[Name] ? Name : never;
+}[keyof RootRoutes];
+
+interface Destination {
+  route: DestinationRoute;
+  title: string;
+  subtitle: string;
+  icon: LucideIcon;
+  /** Restricts the destination to one role. */
+  role?: Role;
+}
+
+interface DestinationSection {
+  title: string;
+  destinations: Destination[];
+}
+
+const WORK_DESTINATIONS: Destination[] = [];
+
+const MANAGEMENT_DESTINATIONS: Destination[] = [
+  {
+    route: 'Templates',
+    title: 'Templates',
+    subtitle: 'Checklists and their versions',
+    icon: ClipboardList,
+  },
+];
+
+export function listDestinationSections(role: Role): DestinationSection[] {
+  const workSection = {
+    title: 'Work',
+    destinations: WORK_DESTINATIONS.filter(destination => (destination.role ?? role) === role),
+  };
+  return role === 'supervisor'
+    ? [workSection, { title: 'Manage', destinations: MANAGEMENT_DESTINATIONS }]
+    : [workSection];
+}

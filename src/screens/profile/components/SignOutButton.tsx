@@ -1,0 +1,45 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { describeError } from '../../../api/errorMessages';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
+import { useToast } from '../../../components/ui/useToast';
+import { useSessionActions } from '../../../hooks/useSession';
+import { useUnsyncedCount } from '../../../hooks/useSyncStatus';
+
+export function SignOutButton() {
+  const { signOut } = useSessionActions();
+  const unsyncedCount = useUnsyncedCount();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        variant="dangerSecondary"
+        icon={LogOut}
+        label="Sign out"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        title="Sign out?"
+        message="To sign in again you’ll need a connection, your password and your authenticator."
+        confirmLabel={unsyncedCount > 0 ? 'Sign out anyway' : 'Sign out now'}
+        destructive
+        onConfirm={() =>
+          signOut().catch((error: unknown) => showToast(describeError(error), { tone: 'danger' }))
+        }
+        onClose={() => setIsConfirming(false)}
+      >
+        {unsyncedCount > 0 && (
+          <Banner
+            tone="warning"
+            title={`${unsyncedCount} ${unsyncedCount === 1 ? 'item hasn’t' : 'items haven’t'} synced`}
+            message="Your team won’t see this work until you sign in on this phone again."
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

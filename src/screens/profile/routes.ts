@@ -1,0 +1,5 @@
+export type ProfileRoutes = {
+  Profile: undefined;
+  PasswordChange: undefined;
+  TotpReset: undefined;
+};
