@@ -1,5 +1,6 @@
 import { NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { useState } from 'react';
+import { NotificationHost } from '../components/notifications/NotificationHost';
 import { UnlockScreen } from '../screens/auth/UnlockScreen';
 import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
@@ -25,6 +26,7 @@ export function SignedInNavigator({ isLocked }: Props) {
       onStateChange={setNavigationState}
     >
       <RootNavigator />
+      <NotificationHost />
     </NavigationContainer>
   );
 }

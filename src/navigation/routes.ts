@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AssistantRoutes } from '../screens/assistant/routes';
+import type { AttachmentRoutes } from '../screens/attachments/routes';
 import type { DayLogRoutes } from '../screens/dayLog/routes';
 import type { ErrorCodeRoutes } from '../screens/errorCodes/routes';
 import type { ImportRoutes } from '../screens/imports/routes';
@@ -31,6 +32,7 @@ export type TabRoutes = {
 };
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AssistantRoutes &
+  AttachmentRoutes &
   DayLogRoutes &
   ErrorCodeRoutes &
   ImportRoutes &

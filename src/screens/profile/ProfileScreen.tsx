@@ -3,6 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
+import { NotificationSettings } from '../../components/notifications/NotificationSettings';
 import { BarHeader } from '../../components/ui/BarHeader';
 import { Card } from '../../components/ui/Card';
 import { ChoiceGroup } from '../../components/ui/ChoiceGroup';
@@ -30,6 +31,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
     <ScrollPage header={<BarHeader title="Profile" />}>
       <AccountCard />
       <SectionHeading title="This phone" />
+      <NotificationSettings />
       <Card>
         <ChoiceGroup
           label="Theme"
