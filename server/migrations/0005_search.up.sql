@@ -18,14 +18,22 @@ CREATE UNIQUE INDEX error_code_definitions_code_key ON error_code_definitions (l
 -- Tokenisation, shared by records and queries
 
 -- Identifiers and slashed abbreviations stay whole: "E-104" gives e104, and "L/H" gives lh.
--- A word is cut at 60 characters, which keeps it within the limits of tsvector and levenshtein.
+-- A unit is split from its number: "24V" gives 24 and v. A word is cut at 60 characters, which
+-- keeps it within the limits of tsvector and levenshtein.
 CREATE FUNCTION split_search_words(content text) RETURNS text[]
 LANGUAGE sql STABLE PARALLEL SAFE
 RETURN array_remove(
     regexp_split_to_array(
-        regexp_replace(lower(unaccent(content)), '\m([a-z])/|([a-z])[-_]([0-9])', '\1\2\3', 'g'),
+        regexp_replace(
+            regexp_replace(lower(unaccent(content)), '\m([a-z])/|([a-z])[-_]([0-9])', '\1\2\3', 'g'),
+            '\m[0-9]+', '\& ', 'g'),
         '[^[:alnum:]]+'),
     '')::varchar(60)[];
+
+-- "p/brake" is indexed as both pbrake and brake.
+CREATE FUNCTION build_search_vector(content text) RETURNS tsvector
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN array_to_tsvector(split_search_words(regexp_replace(content, '/([a-z]{3,})', '\& \1', 'gi')));
 
 -- History
 
@@ -34,9 +42,9 @@ CREATE VIEW history_sources AS
 SELECT source.id, type, reference_number, source.site_id, turbine_id, user_id, task_id, occurred_at,
        left(title, 200) AS title, left(summary, 200) AS summary, error_codes, revision,
        failed_item_count, task_status, category, awaiting_review,
-       array_to_tsvector(split_search_words(concat_ws(' ',
+       build_search_vector(concat_ws(' ',
            tag, reference_number, array_to_string(error_codes, ' '), title, summary, other_text
-       ))) AS search_vector
+       )) AS search_vector
 FROM (
     SELECT id, 'report' AS type, reference_number, site_id, turbine_id, author_id AS user_id,
            task_id, started_at AS occurred_at, problem AS title, solution AS summary,

@@ -50,7 +50,7 @@ func planHarrowFellHistory(s *site) {
 			s.addInspections(number, s.content.safetyCheck, 350-21*number, 1)
 		}
 	}
-	s.addPastInspection(featuredTurbineNumber, s.content.bladeInspection, 100, 0.25)
+	s.addPastInspection(featuredTurbineNumber, s.content.bladeInspection, 100, 0.35)
 
 	oilPressure, pitchBattery := s.getFault("E-311"), s.getFault("E-104")
 	for index, daysAgo := range []int{23, 126, 201, 268, 331} {

@@ -14,7 +14,7 @@ const (
 	// Newer records are still in the review queue.
 	reviewDelayDays    = 3
 	repairDayCount     = 420
-	failureProbability = 0.06
+	failureProbability = 0.03
 )
 
 var amendments = []string{

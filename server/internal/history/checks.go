@@ -2,6 +2,7 @@ package history
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -14,6 +15,7 @@ const searchedInspectionCount = 50
 // Check is the answer to one checklist item in a submitted inspection.
 type Check struct {
 	InspectionID uuid.UUID
+	OccurredAt   time.Time
 	Item         api.ChecklistItem
 	Result       api.ItemResult
 	Note         string
@@ -35,7 +37,7 @@ func (r Reader) ListOpenFindings(ctx context.Context, filter Filter, limit int) 
 	condition, args := filter.WithTypes(api.HistoryTypeInspection).buildCondition(r.caller)
 	args["limit"] = limit
 	return queryRows[Finding](ctx, r, "list open findings", `
-		SELECT inspection_id, result, coalesce(note, '') AS note, reading, total_count,
+		SELECT inspection_id, occurred_at, result, coalesce(note, '') AS note, reading, total_count,
 			jsonb_path_query_first(sections, '$[*].items[*] ? (@.key == $key)', jsonb_build_object('key', item_key)) AS item,
 			(
 				SELECT id FROM tasks
@@ -84,9 +86,9 @@ func (r Reader) FindChecks(ctx context.Context, filter Filter, query TextQuery, 
 			SELECT id AS template_version_id, item
 			FROM checklist_templates, jsonb_path_query(sections, '$[*].items[*]') item
 			WHERE id IN (SELECT template_version_id FROM recent)
-				AND array_to_tsvector(split_search_words(item ->> 'text')) @@ @all_terms::tsquery
+				AND build_search_vector(item ->> 'text') @@ @all_terms::tsquery
 		)
-		SELECT inspection_id, item, result, coalesce(note, '') AS note, reading
+		SELECT inspection_id, occurred_at, item, result, coalesce(note, '') AS note, reading
 		FROM recent
 		JOIN items USING (template_version_id)
 		JOIN inspection_results ON inspection_id = recent.id AND item_key = item ->> 'key'

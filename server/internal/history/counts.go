@@ -2,13 +2,10 @@ package history
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"uptower/api"
-	"uptower/internal/database"
 )
 
 // CodeCount is the number of reports with one error code on one turbine model.
@@ -95,23 +92,4 @@ func SumEntryCounts(counts []TurbineCount) int {
 		total += count.EntryCount
 	}
 	return total
-}
-
-// ListKnownCodes returns the candidates that the catalogue or a readable record contains.
-func (r Reader) ListKnownCodes(ctx context.Context, candidates []string) ([]string, error) {
-	if len(candidates) == 0 {
-		return nil, nil
-	}
-	condition, args := Filter{}.buildCondition(r.caller)
-	args["candidates"] = candidates
-	// count makes the planner use the code index. With EXISTS it expects an early hit, and reads
-	// the whole table for a code that nobody has reported.
-	codes, err := database.QueryAll(ctx, r.querier, pgx.RowTo[string], `
-		SELECT candidate FROM unnest(@candidates::text[]) candidate
-		WHERE EXISTS (SELECT FROM error_code_definitions WHERE code = candidate)
-			OR (SELECT count(*) FROM history_entries entry WHERE error_codes @> ARRAY[candidate] AND `+condition+`) > 0`, args)
-	if err != nil {
-		return nil, fmt.Errorf("list known error codes: %w", err)
-	}
-	return codes, nil
 }

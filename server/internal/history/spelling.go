@@ -53,17 +53,20 @@ func isTypo(first, second string, editDistance int) bool {
 	}
 }
 
-// isAbbreviation recognises a truncation (hyd), a contraction without vowels (brg) and an initial
-// followed by the word's ending (gbox).
+// isAbbreviation recognises a truncation (hyd), a contraction without inner vowels (brg), an
+// initial followed by the word's ending (gbox), and the outer letters of a short word (hr).
 func isAbbreviation(short, long string) bool {
 	shortLetters, longLetters := []rune(short), []rune(long)
-	if len(shortLetters) < 3 || len(shortLetters) >= len(longLetters) || shortLetters[0] != longLetters[0] {
+	length := len(shortLetters)
+	if length < 2 || length >= len(longLetters) || shortLetters[0] != longLetters[0] {
 		return false
 	}
-	suffix := string(shortLetters[1:])
-	return strings.HasPrefix(long, short) ||
-		(!strings.ContainsAny(suffix, "aeiou") && isSubsequence(shortLetters, longLetters)) ||
-		(len(shortLetters) > 3 && strings.HasSuffix(long, suffix))
+	sharesEnding := strings.HasSuffix(long, string(shortLetters[1:]))
+	if length == 2 {
+		return sharesEnding && len(longLetters) == 4
+	}
+	return strings.HasPrefix(long, short) || (length > 3 && sharesEnding) ||
+		(!strings.ContainsAny(string(shortLetters[1:length-1]), "aeiou") && isSubsequence(shortLetters, longLetters))
 }
 
 func isSubsequence(short, long []rune) bool {

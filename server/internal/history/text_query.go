@@ -18,8 +18,10 @@ const (
 
 // TextQuery is search text in which each word has been expanded to its stored variants.
 type TextQuery struct {
-	Text  string
-	terms []term
+	Text string
+	// RankingText is compared with the titles of matches to order them. It defaults to Text.
+	RankingText string
+	terms       []term
 }
 
 // term maps each word that satisfies one query word to its weight.
@@ -67,7 +69,7 @@ const expandWordsSQL = `
 func (r Reader) ParseText(ctx context.Context, text string) (TextQuery, error) {
 	words, err := queryRows[queryWord](ctx, r, "expand search words", expandWordsSQL,
 		pgx.NamedArgs{"text": text, "word_limit": 2 * maxTermCount})
-	return TextQuery{Text: text, terms: buildTerms(words)}, err
+	return TextQuery{Text: text, RankingText: text, terms: buildTerms(words)}, err
 }
 
 func buildTerms(words []queryWord) []term {
@@ -75,7 +77,8 @@ func buildTerms(words []queryWord) []term {
 	for index, word := range words {
 		terms[index] = buildTerm(word)
 	}
-	// One stored word can stand for several query words: gearbox for "gear box", lh for "left hand".
+	// One stored word can stand for several query words: gearbox or gbox for "gear box",
+	// and lh for "left hand".
 	addSharedVariant := func(sharingTerms []term, variant string, weight float64) {
 		for _, sharingTerm := range sharingTerms {
 			sharingTerm[variant] = max(sharingTerm[variant], weight)
@@ -85,6 +88,7 @@ func buildTerms(words []queryWord) []term {
 	for index, word := range words {
 		if index+1 < len(words) {
 			addSharedVariant(terms[index:index+2], word.Word+words[index+1].Word, exactWeight)
+			addSharedVariant(terms[index:index+2], string([]rune(word.Word)[0])+words[index+1].Word, initialsWeight)
 		}
 		for _, initials := range word.Initials {
 			addSharedVariant(terms[index:index+len([]rune(initials))], initials, initialsWeight)

@@ -54,7 +54,7 @@ func (r Reader) findMatchesBefore(ctx context.Context, filter Filter, query Text
 	condition, args := filter.buildCondition(r.caller)
 	filteredEntries := `SELECT id, occurred_at, search_vector FROM history_entries entry WHERE ` + condition + buildKeysetCondition(args, before)
 	recentEntries := `(` + filteredEntries + newestFirst + ` LIMIT @recent_count) entry`
-	args["text"], args["terms"], args["all_terms"] = query.Text, query.formatTerms(), query.formatConjunction()
+	args["text"], args["terms"], args["all_terms"] = query.RankingText, query.formatTerms(), query.formatConjunction()
 	args["recent_count"], args["limit"] = recentEntryCount, matchBatchSize+1
 	listCandidates := func(source string) ([]candidate, error) {
 		return queryRows[candidate](ctx, r, "search history text", `

@@ -28,12 +28,16 @@ func (c *composition) describeReferences() {
 }
 
 func (c *composition) describeRecentWork() {
+	recordNames := "reports and inspections"
+	if c.Subject.Intent == question.IntentRecentInspections {
+		recordNames = "inspections"
+	}
 	if len(c.RecentIDs) == 0 {
 		c.setHeading("Nothing is on record %s", c.formatScope())
-		c.addParagraph("I answer from submitted reports and inspections, and there are none.")
+		c.addParagraph("I looked for submitted %s, and there are none.", recordNames)
 		return
 	}
-	c.setHeading("Latest work %s", c.formatScope())
+	c.setHeading("Latest %s %s", recordNames, c.formatScope())
 	c.addRecordList("", c.RecentIDs)
 }
 

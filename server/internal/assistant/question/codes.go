@@ -42,7 +42,7 @@ func ListCodeCandidates(text string) []string {
 	return slices.Compact(slices.Sorted(slices.Values(candidates)))
 }
 
-// extractCodes takes a known code wherever it stands, and an unknown one only after a cue such as
+// extractCodes takes a known code wherever it stands, and an unknown one only beside a cue such as
 // "error", because part numbers look like codes too.
 func extractCodes(tokens, knownCodes []string) (codes, otherTokens []string) {
 	searchWords := selectSearchWords(tokens)
@@ -59,7 +59,7 @@ func extractCodes(tokens, knownCodes []string) (codes, otherTokens []string) {
 			index++
 		} else if code := findKnown(spellings); code != "" && canBeCode(tokens, index, searchWords) {
 			codes = appendIdentifier(codes, code)
-		} else if len(spellings) > 0 && followsCue(tokens, index) && hasDigit(tokens[index]) && !isQuantity(tokens, index) {
+		} else if len(spellings) > 0 && hasCue(tokens, index) && hasDigit(tokens[index]) && !isQuantity(tokens, index) {
 			codes = appendIdentifier(codes, spellings[0])
 		} else {
 			otherTokens = append(otherTokens, tokens[index])
@@ -94,11 +94,11 @@ func canBeCode(tokens []string, index int, searchWords []string) bool {
 	hasCodeShape := strings.ContainsAny(token, "-_") || (hasDigit(token) && (len(token) > 2 || !numberPattern.MatchString(token)))
 	standsAlone := slices.Contains(searchWords, token) &&
 		!slices.ContainsFunc(searchWords, func(word string) bool { return word != token && !hasDigit(word) })
-	return !isQuantity(tokens, index) && (hasCodeShape || standsAlone || followsCue(tokens, index))
+	return !isQuantity(tokens, index) && (hasCodeShape || standsAlone || hasCue(tokens, index))
 }
 
-func followsCue(tokens []string, index int) bool {
-	return index > 0 && codeCues.contains(tokens[index-1])
+func hasCue(tokens []string, index int) bool {
+	return (index > 0 && codeCues.contains(tokens[index-1])) || (index+1 < len(tokens) && tokens[index+1] == "mean")
 }
 
 func isQuantity(tokens []string, index int) bool {

@@ -11,15 +11,16 @@ type Intent string
 
 // The intents, each with a question that has it.
 const (
-	IntentHelp            Intent = "help"             // What can you do?
-	IntentRecurringFaults Intent = "recurring_faults" // What keeps failing?
-	IntentPastFixes       Intent = "past_fixes"       // What fixed E-104?
-	IntentCodeMeaning     Intent = "code_meaning"     // What does E-104 mean?
-	IntentLastOccurrence  Intent = "last_occurrence"  // When was the filter last changed?
-	IntentCount           Intent = "count"            // How often has the yaw motor tripped?
-	IntentTurbineRanking  Intent = "turbine_ranking"  // Which turbines have had E-104?
-	IntentOpenFindings    Intent = "open_findings"    // What is still open?
-	IntentRecentWork      Intent = "recent_work"      // What was done lately?
+	IntentHelp              Intent = "help"               // What can you do?
+	IntentRecurringFaults   Intent = "recurring_faults"   // What keeps failing?
+	IntentPastFixes         Intent = "past_fixes"         // What fixed E-104?
+	IntentCodeMeaning       Intent = "code_meaning"       // What does E-104 mean?
+	IntentLastOccurrence    Intent = "last_occurrence"    // When was the filter last changed?
+	IntentCount             Intent = "count"              // How often has the yaw motor tripped?
+	IntentTurbineRanking    Intent = "turbine_ranking"    // Which turbines have had E-104?
+	IntentOpenFindings      Intent = "open_findings"      // What is still open?
+	IntentRecentWork        Intent = "recent_work"        // What was done lately?
+	IntentRecentInspections Intent = "recent_inspections" // When was it last inspected?
 )
 
 // intentPatterns are in order of precedence.
@@ -59,6 +60,12 @@ func matchIntent(phrasing string) Intent {
 // resolveIntent sets the intent, and takes from previous what a follow-up question leaves out.
 func resolveIntent(subject Subject, phrasing string, previous Subject) Subject {
 	subject.Intent = matchIntent(phrasing)
+	if inspectionWords.contains(subject.Topic.Text) {
+		subject.Topic.Text = ""
+		if subject.Intent != IntentOpenFindings {
+			subject.Intent = IntentRecentInspections
+		}
+	}
 	if !subject.Topic.IsEmpty() {
 		if subject.Intent == "" {
 			subject.Intent = IntentPastFixes
@@ -71,7 +78,7 @@ func resolveIntent(subject Subject, phrasing string, previous Subject) Subject {
 	refersBack := !previous.Topic.IsEmpty() && slices.ContainsFunc(words, pronouns.contains)
 	isGeneral := !refersBack && (mentionsFaults || slices.ContainsFunc(words, recordWords.contains) || previous.Topic.IsEmpty())
 	switch subject.Intent {
-	case IntentHelp, IntentRecurringFaults, IntentOpenFindings:
+	case IntentHelp, IntentRecurringFaults, IntentOpenFindings, IntentRecentInspections:
 	case IntentRecentWork:
 		if mentionsFaults && !strings.Contains(phrasing, "recent") && !strings.Contains(phrasing, "lately") {
 			subject.Intent = IntentRecurringFaults

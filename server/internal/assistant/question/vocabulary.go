@@ -63,12 +63,15 @@ var (
 		measured renew renewed repair repaired repairing replace replaced replacement replacing swap
 		swapped take taken test tested`))
 
+	// Alone, these ask for any inspection, whatever its checklist is called.
+	inspectionWords = wordList(strings.Fields(`inspect inspected inspection inspections`))
+
 	conditionWords = wordList(strings.Fields(`bad broken damaged faulty high low new`))
 
 	// These words are phrasing only in these combinations: "main bearing" and "open circuit" are not.
 	phrasePattern = regexp.MustCompile(`\b(?:top (?:\d+|three|five|ten)|(?:top|main|major|open|leading|whole|entire) (?:` +
 		strings.Join(slices.Concat(faultWords, recordWords, requestWords), "|") +
-		`)|(?:still|anything|is) open|left to do|how long|weak (?:spots?|points?)|failed checks?|by frequency|wind farm|(?:this|which|other) units?)\b`)
+		`)|(?:still|anything|is) open|should (?:i|we) check|left to do|how long|weak (?:spots?|points?)|failed checks?|by frequency|wind farm|(?:this|which|other) units?)\b`)
 )
 
 func selectSearchWords(tokens []string) []string {

@@ -28,9 +28,10 @@ type Input struct {
 }
 
 type retriever struct {
-	tx     pgx.Tx
-	reader history.Reader
-	fleet  fleet
+	tx           pgx.Tx
+	reader       history.Reader
+	fleet        fleet
+	questionText string
 	// filter selects the reports and inspections within the subject's scope and period.
 	filter   history.Filter
 	evidence Evidence
@@ -43,7 +44,7 @@ func Retrieve(ctx context.Context, tx pgx.Tx, caller access.Caller, input Input)
 	if err != nil {
 		return Evidence{}, err
 	}
-	r := &retriever{tx: tx, reader: history.NewReader(tx, caller), fleet: fleet}
+	r := &retriever{tx: tx, reader: history.NewReader(tx, caller), fleet: fleet, questionText: input.Question}
 	if err := r.analyzeQuestion(ctx, input); err != nil {
 		return Evidence{}, err
 	}
@@ -136,8 +137,12 @@ func (r *retriever) collectTurbineCounts(ctx context.Context, filter history.Fil
 
 func (r *retriever) collectRecentWork(ctx context.Context) error {
 	filter := r.filter
-	if r.evidence.Subject.Intent == question.IntentRecurringFaults {
+	switch r.evidence.Subject.Intent {
+	case question.IntentRecurringFaults:
 		filter = filter.WithTypes(api.HistoryTypeReport)
+	case question.IntentRecentInspections:
+		filter = filter.WithTypes(api.HistoryTypeInspection)
+	default:
 	}
 	items, err := r.reader.ListNewest(ctx, filter, listLength)
 	r.evidence.RecentIDs = history.ListIDs(items)

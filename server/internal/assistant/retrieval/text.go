@@ -3,6 +3,8 @@ package retrieval
 import (
 	"context"
 	"slices"
+	"strings"
+	"unicode"
 
 	"github.com/google/uuid"
 
@@ -10,37 +12,65 @@ import (
 	"uptower/internal/history"
 )
 
+var countingIntents = []question.Intent{question.IntentRecurringFaults, question.IntentCount, question.IntentTurbineRanking}
+
 func (r *retriever) collectTextMatches(ctx context.Context) error {
-	subject := &r.evidence.Subject
 	query, matches, err := r.searchText(ctx, r.filter)
 	if err != nil {
 		return err
 	}
-	if subject.Intent == question.IntentLastOccurrence && !matches.IsPartial {
-		slices.SortStableFunc(matches.Items, func(a, b history.Match) int { return b.OccurredAt.Compare(a.OccurredAt) })
+	subject := &r.evidence.Subject
+	isCounting := slices.Contains(countingIntents, subject.Intent)
+	// Reports word one fault in many ways, so its code gives a truer count than its name does.
+	if isCounting || !hasCompleteMatch(matches) {
+		codes, err := r.reader.FindCataloguedCodes(ctx, query, r.fleet.listModels(subject.Scope))
+		if err != nil {
+			return err
+		}
+		if len(codes) == 1 && len(strings.Fields(query.Text)) > 1 {
+			subject.Topic = question.Topic{ErrorCodes: codes}
+			return r.collectNamedCodes(ctx)
+		}
 	}
-	r.evidence.Matches = TextMatches{Text: query.Text, IDs: listMatchIDs(matches), IsPartial: matches.IsPartial}
 
-	switch subject.Intent {
-	case question.IntentRecurringFaults:
-		if len(matches.Items) == 0 {
+	r.evidence.Matches = TextMatches{Text: query.Text, IDs: listMatchIDs(matches), IsPartial: matches.IsPartial}
+	switch {
+	case isCounting:
+		return r.collectMatchCounts(ctx, query)
+	case subject.Intent == question.IntentLastOccurrence:
+		return r.collectLastOccurrence(ctx, matches)
+	case !hasCompleteMatch(matches):
+		if err := r.collectChecks(ctx); err != nil {
+			return err
+		}
+	}
+	return r.collectMatchesElsewhere(ctx)
+}
+
+func (r *retriever) collectMatchCounts(ctx context.Context, query history.TextQuery) error {
+	subject := &r.evidence.Subject
+	if subject.Intent == question.IntentRecurringFaults {
+		// Words that match nothing may be phrasing. With a digit, they are an unknown tag or code.
+		if len(r.evidence.Matches.IDs) == 0 && !strings.ContainsFunc(subject.Topic.Text, unicode.IsDigit) {
 			r.evidence.UnmatchedText, subject.Topic = subject.Topic.Text, question.Topic{}
 			return r.collectRecurringFaults(ctx)
 		}
 		subject.Intent = question.IntentCount
-		return r.collectTurbineCounts(ctx, r.filter, query)
-	case question.IntentCount, question.IntentTurbineRanking:
-		return r.collectTurbineCounts(ctx, r.filter, query)
-	case question.IntentLastOccurrence:
-		return r.collectChecks(ctx)
-	default:
-		if len(matches.Items) == 0 {
-			if err := r.collectChecks(ctx); err != nil {
-				return err
-			}
-		}
-		return r.collectMatchesElsewhere(ctx)
 	}
+	return r.collectTurbineCounts(ctx, r.filter, query)
+}
+
+// collectLastOccurrence orders complete matches by date, and adds the checks that are newer still.
+func (r *retriever) collectLastOccurrence(ctx context.Context, matches history.Matches) error {
+	if err := r.collectChecks(ctx); err != nil || !hasCompleteMatch(matches) {
+		return err
+	}
+	slices.SortStableFunc(matches.Items, func(a, b history.Match) int { return b.OccurredAt.Compare(a.OccurredAt) })
+	r.evidence.Matches.IDs = listMatchIDs(matches)
+	r.evidence.Checks = slices.DeleteFunc(r.evidence.Checks, func(check history.Check) bool {
+		return !check.OccurredAt.After(matches.Items[0].OccurredAt)
+	})
+	return nil
 }
 
 // searchText drops the action words when no record has all the words, because a question can say
@@ -64,6 +94,7 @@ func (r *retriever) findMatches(ctx context.Context, filter history.Filter, text
 	if err != nil {
 		return query, history.Matches{}, err
 	}
+	query.RankingText = r.questionText
 	matches, err := r.reader.FindMatches(ctx, filter, query)
 	return query, matches, err
 }
