@@ -1,5 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Wind from 'lucide-react-native/icons/wind';
 import type { Role } from '../../api/generated';
 import type { RootRoutes } from '../../navigation/routes';
 
@@ -22,7 +25,17 @@ interface DestinationSection {
   destinations: Destination[];
 }
 
-const WORK_DESTINATIONS: Destination[] = [];
+const WORK_DESTINATIONS: Destination[] = [
+  {
+    route: 'DayLog',
+    title: 'Day log',
+    subtitle: 'What each person did, day by day',
+    icon: NotebookPen,
+    role: 'supervisor',
+  },
+  { route: 'Turbines', title: 'Turbines', subtitle: 'Status, readings and history', icon: Wind },
+  { route: 'Drafts', title: 'Drafts', subtitle: 'Work you haven’t submitted', icon: FilePen },
+];
 
 const MANAGEMENT_DESTINATIONS: Destination[] = [
   {
