@@ -1,7 +1,8 @@
 import { shallowEqual } from 'react-redux';
-import { findBlockingItem, listDependents } from '../redux/outbox/dependencies';
+import { findBlockingItem, isCreate, listDependents } from '../redux/outbox/dependencies';
 import { selectUnsyncedItems } from '../redux/outbox/selectors';
 import type { OutboxItem } from '../redux/outbox/types';
+import { selectUploads } from '../redux/uploads/slice';
 import { listConflicts, listReapplicableItems } from '../sync/commands/recoveryPlans';
 import { useAppSelector } from './useRuntime';
 
@@ -13,6 +14,14 @@ export function useUnsyncedItems(): OutboxItem[] {
 /** The items that a discard of `item` also removes. */
 export function useDependentItems(item: OutboxItem): OutboxItem[] {
   return useAppSelector(state => listDependents(state.outbox, item), shallowEqual);
+}
+
+/** Counts the queued files of the records that `items` create. */
+export function useDependentFileCount(items: OutboxItem[]): number {
+  const recordIds = items.filter(isCreate).map(item => item.recordId);
+  return useAppSelector(
+    state => selectUploads(state).filter(({ owner }) => recordIds.includes(owner.recordId)).length,
+  );
 }
 
 /** The failed item that keeps `item` from being sent, directly or through others. */

@@ -2,7 +2,7 @@ import { combineReducers, configureStore, type UnknownAction } from '@reduxjs/to
 import { persistReducer } from 'redux-persist';
 import { api } from '../api/generated';
 import type { ApiConnection } from '../api/sendRequest';
-import type { AppServices } from '../services/AppServices';
+import type { RuntimeServices } from '../services/RuntimeServices';
 import { userDataCleared } from './actions';
 import { outboxSlice } from './outbox/slice';
 import { preferencesSlice } from './preferences/slice';
@@ -12,7 +12,7 @@ import { sessionSlice } from './session/slice';
 import { syncStatusSlice } from './syncStatus/slice';
 import { uploadsSlice } from './uploads/slice';
 
-function createSliceReducer(services: AppServices) {
+function createSliceReducer(services: RuntimeServices) {
   return combineReducers({
     [api.reducerPath]: api.reducer,
     session: sessionSlice.reducer,
@@ -31,7 +31,7 @@ function createSliceReducer(services: AppServices) {
 
 export type RootState = ReturnType<ReturnType<typeof createSliceReducer>>;
 
-export function createStore(services: AppServices, connection: ApiConnection) {
+export function createStore(services: RuntimeServices, connection: ApiConnection) {
   const reduceSlices = createSliceReducer(services);
   return configureStore({
     reducer: (state: RootState | undefined, action: UnknownAction) =>

@@ -1,11 +1,11 @@
 import type { ApiConnection } from '../api/sendRequest';
 import type { AppStore } from '../redux/store';
-import type { AppServices } from '../services/AppServices';
+import type { RuntimeServices } from '../services/RuntimeServices';
 import type { JsonStorage } from './storage/JsonStorage';
 
 /** What exists for the life of the app, whoever is signed in. */
 export interface AppContext {
-  services: AppServices;
+  services: RuntimeServices;
   store: AppStore;
   connection: ApiConnection;
 }

@@ -2,7 +2,7 @@ import { toApiError } from '../api/apiError';
 import type { Signal } from '../api/generated';
 import { syncFailed, syncStarted } from '../redux/syncStatus/slice';
 import type { CancelTimer } from '../services/Clock';
-import { EventEmitter, type Unsubscribe } from '../services/EventEmitter';
+import type { Unsubscribe } from '../services/EventEmitter';
 import { SignalConnection } from '../services/SignalConnection';
 import type { RecordCache } from './cache/RecordCache';
 import type { Outbox } from './outbox/Outbox';
@@ -10,6 +10,7 @@ import { OutboxSender } from './outbox/OutboxSender';
 import type { ChangePuller } from './pull/ChangePuller';
 import { SerialQueue } from './SerialQueue';
 import type { AppContext } from './SyncContext';
+import type { UploadQueue } from './uploads/UploadQueue';
 
 export const POLL_INTERVAL_MS = 60_000;
 
@@ -18,11 +19,6 @@ export const POLL_INTERVAL_MS = 60_000;
  * overlap, so a page of changes cannot race the response to a write.
  */
 export class SyncEngine {
-  /** Emits when the server may be reachable again. */
-  readonly reconnects = new EventEmitter<void>();
-  /** Emits when the server may have confirmed more records. */
-  readonly progress = new EventEmitter<void>();
-
   private readonly passes = new SerialQueue();
   private readonly sender: OutboxSender;
   private readonly signals: SignalConnection;
@@ -40,6 +36,7 @@ export class SyncEngine {
     outbox: Outbox,
     cache: RecordCache,
     private readonly puller: ChangePuller,
+    private readonly uploads: UploadQueue,
   ) {
     this.signals = new SignalConnection(context.services);
     this.sender = new OutboxSender(context, outbox, cache, {
@@ -61,6 +58,7 @@ export class SyncEngine {
     ];
     const url = `${connection.getServerUrl().replace(/^http/, 'ws')}/sync/signals`;
     this.signals.connect({ url, token });
+    this.uploads.start();
     this.schedulePoll();
     void this.reconnect();
   }
@@ -68,6 +66,7 @@ export class SyncEngine {
   stop(): void {
     this.subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
     this.signals.disconnect();
+    this.uploads.stop();
     this.cancelPollTimer?.();
     this.sender.cancelBackoff();
     this.passController?.abort();
@@ -122,12 +121,12 @@ export class SyncEngine {
     const { signal } = this.passController;
     try {
       await this.pushOutbox(signal);
-      this.progress.emit();
+      this.uploads.process();
       await this.pullChanges(signal);
     } catch (error) {
       this.context.store.dispatch(syncFailed(toApiError(error)));
     }
-    this.progress.emit();
+    this.uploads.process();
   }
 
   private async pushOutbox(signal: AbortSignal): Promise<void> {
@@ -135,8 +134,9 @@ export class SyncEngine {
       this.isRequeueRequested = false;
       this.sender.cancelBackoff();
       await this.sender.requeueNetworkFailures();
-      this.reconnects.emit();
+      await this.uploads.requeueNetworkFailures();
     }
+    await this.uploads.sendRemovals(signal);
     await this.sender.sendPendingItems(signal);
   }
 

@@ -1,6 +1,7 @@
 import { toInstant } from '../domain/siteTime';
-import type { OutboxChange } from '../redux/outbox/types';
-import { selectConfirmedRecord } from '../redux/records/selectors';
+import { isCreate } from '../redux/outbox/dependencies';
+import { OPERATIONS, type OutboxChange } from '../redux/outbox/types';
+import { selectConfirmedRecord, selectRecord } from '../redux/records/selectors';
 import type { RecordKey } from '../redux/records/types';
 import type { CancelTimer } from '../services/Clock';
 import { RecordCache } from './cache/RecordCache';
@@ -19,6 +20,7 @@ import {
 } from './storage/userStorage';
 import type { AppContext, SyncContext } from './SyncContext';
 import { SyncEngine } from './SyncEngine';
+import { UploadQueue } from './uploads/UploadQueue';
 
 /** Lets the first screen render before the history is read. */
 export const HISTORY_LOAD_DELAY_MS = 1_000;
@@ -36,6 +38,7 @@ export class Workspace {
   readonly storage: UserStorage;
   readonly autosaves: AutosaveStore;
   readonly cache: RecordCache;
+  readonly uploads: UploadQueue;
   readonly engine: SyncEngine;
   readonly commands = createFieldCommands(plan => this.executePlan(plan));
 
@@ -60,12 +63,18 @@ export class Workspace {
     this.outbox = new Outbox(this.context);
     this.cache = new RecordCache(appContext, { current: cache, history });
     this.puller = new ChangePuller(appContext, cache, this.cache);
-    this.engine = new SyncEngine(appContext, this.outbox, this.cache, this.puller);
+    this.uploads = new UploadQueue(this.context);
+    this.engine = new SyncEngine(appContext, this.outbox, this.cache, this.puller, this.uploads);
   }
 
   /** Loads what the first screen needs. Its cost does not depend on the size of the history. */
   async load(): Promise<void> {
-    await Promise.all([this.outbox.load(), this.autosaves.load(), this.puller.load()]);
+    await Promise.all([
+      this.outbox.load(),
+      this.uploads.load(),
+      this.autosaves.load(),
+      this.puller.load(),
+    ]);
     await this.cache.loadCurrent();
   }
 
@@ -88,7 +97,7 @@ export class Workspace {
   async close(): Promise<void> {
     this.stop();
     await this.engine.waitUntilIdle();
-    await Promise.all([this.outbox.close(), this.cache.close()]);
+    await Promise.all([this.outbox.close(), this.uploads.close(), this.cache.close()]);
   }
 
   /** Brings one record into the cache, from the unloaded history or else from the server. */
@@ -104,11 +113,23 @@ export class Workspace {
   private async maintainCache(): Promise<void> {
     await deleteCaches(this.context.services, this.owner);
     await this.cache.evictOldRecords();
+    // A file's owner can be a record of the history, which has just loaded.
+    this.uploads.process();
   }
 
   private async executePlan(plan: Plan): Promise<void> {
     const occurredAt = toInstant(getCorrectedTime(this.context));
     const change = await this.outbox.update(state => plan({ state, occurredAt }));
+    this.scheduleSending(change);
+    for (const item of change.removedItems?.filter(isCreate) ?? []) {
+      const { entity } = OPERATIONS[item.operation];
+      if (!selectRecord(this.context.store.getState(), entity, item.recordId)) {
+        await this.uploads.discardRecord(item.recordId);
+      }
+    }
+  }
+
+  private scheduleSending(change: OutboxChange): void {
     if (!isChecklistAnswer(change)) {
       void this.engine.requestPass();
     } else if (!this.isAnswerBatchScheduled) {

@@ -3,7 +3,7 @@ import { api } from '../api/generated';
 import type { ApiConnection } from '../api/sendRequest';
 import { lockChanged } from '../redux/session/slice';
 import { createStore, type AppStore } from '../redux/store';
-import type { AppServices } from '../services/AppServices';
+import type { RuntimeServices } from '../services/RuntimeServices';
 import { logFailure } from './logFailure';
 import { createSessionActions, type SessionActions } from './session/createSessionActions';
 import { SessionManager } from './session/SessionManager';
@@ -47,7 +47,7 @@ function watchPushRegistration({ services, store }: AppContext): void {
   });
 }
 
-function createRuntime(services: AppServices): Runtime {
+function createRuntime(services: RuntimeServices): Runtime {
   const connection: ApiConnection = {
     fetch: (input, init) => services.fetch(input, init),
     clock: services.clock,
@@ -81,10 +81,10 @@ function createRuntime(services: AppServices): Runtime {
   return { ...context, sessions, sessionActions: createSessionActions(context, sessions), ready };
 }
 
-const runtimes = new WeakMap<AppServices, Runtime>();
+const runtimes = new WeakMap<RuntimeServices, Runtime>();
 
 /** Starts the runtime on first use. The screens and background tasks must share one outbox. */
-export function getRuntime(services: AppServices): Runtime {
+export function getRuntime(services: RuntimeServices): Runtime {
   const runtime = runtimes.get(services) ?? createRuntime(services);
   runtimes.set(services, runtime);
   return runtime;

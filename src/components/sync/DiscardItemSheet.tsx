@@ -1,5 +1,6 @@
+import { formatCount } from '../../domain/formatCount';
 import { useFieldCommands } from '../../hooks/useFieldCommands';
-import { useDependentItems } from '../../hooks/useOutbox';
+import { useDependentFileCount, useDependentItems } from '../../hooks/useOutbox';
 import type { OutboxItem } from '../../redux/outbox/types';
 import { AppText } from '../ui/AppText';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -20,7 +21,12 @@ function describeItem(item: OutboxItem): string {
 export function DiscardItemSheet({ item, visible, onClose }: Props) {
   const { discardItem } = useFieldCommands();
   const showError = useErrorToast();
-  const lines = [item, ...useDependentItems(item)].map(describeItem);
+  const items = [item, ...useDependentItems(item)];
+  const fileCount = useDependentFileCount(items);
+  const lines = items.map(describeItem);
+  if (fileCount > 0) {
+    lines.push(formatCount(fileCount, 'attachment'));
+  }
 
   return (
     <ConfirmSheet

@@ -1,3 +1,8 @@
+import { SyncScreen } from '../../screens/sync/SyncScreen';
 import { RootStack } from '../RootStack';
 
-export const syncScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const syncScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Sync" component={SyncScreen} />
+  </RootStack.Group>
+);

@@ -22,10 +22,7 @@ function buildDraft(item: OutboxItem<'createInspection'>): LocalInspection {
   };
 }
 
-/**
- * A result keeps its first ID and its attachments, as on the server. Memoised, so that one answer
- * does not re-render the checklist's other items.
- */
+/** Memoised, so that one answer does not re-render the checklist's other items. */
 const buildResult = weakMapMemoize(
   (
     input: InspectionResultInput,
@@ -34,7 +31,6 @@ const buildResult = weakMapMemoize(
     userId: string,
   ): InspectionItemResult => ({
     ...input,
-    id: previousResult?.id ?? input.id,
     inspection_id: inspectionId,
     note: input.note ?? undefined,
     answered_by: userId,

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store';
+import { selectUploads } from '../uploads/slice';
 import type { OutboxItem } from './types';
 
 /** A read receipt is bookkeeping, so it is neither counted nor listed. */
@@ -19,11 +20,13 @@ export const selectUnsyncedItems = createSelector([(state: RootState) => state.o
 );
 
 export function selectUnsyncedCount(state: RootState): number {
-  return selectUnsyncedItems(state).length;
+  return selectUnsyncedItems(state).length + selectUploads(state).length;
 }
 
 export function selectFailedCount(state: RootState): number {
-  return selectUnsyncedItems(state).filter(({ status }) => status !== 'pending').length;
+  return [...selectUnsyncedItems(state), ...selectUploads(state)].filter(
+    ({ status }) => status !== 'pending',
+  ).length;
 }
 
 export function selectRecordItems(state: RootState, recordId: string): OutboxItem[] {

@@ -28,15 +28,14 @@ function getTarget({ state }: PlanContext, inspection: InspectionCreate): WriteT
   };
 }
 
-/** Keeps each item's last answer under its first ID, which its attachments refer to. */
+/** Keeps each checklist item's last answer. */
 function mergeAnswers(
   earlierAnswers: InspectionResultInput[],
   newAnswers: InspectionResultInput[],
 ): InspectionResultInput[] {
   const answersByKey = new Map(earlierAnswers.map(answer => [answer.item_key, answer]));
   for (const { id, item_key, result, note, reading } of newAnswers) {
-    const firstId = answersByKey.get(item_key)?.id ?? id;
-    answersByKey.set(item_key, { id: firstId, item_key, result, note, reading });
+    answersByKey.set(item_key, { id, item_key, result, note, reading });
   }
   return [...answersByKey.values()];
 }

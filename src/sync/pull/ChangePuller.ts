@@ -118,8 +118,7 @@ export class ChangePuller {
     // The deletions come first, so that an interruption repeats them.
     const previousUser = this.getState().referenceData.user;
     for (const siteId of previousUser?.site_ids ?? []) {
-      // Another role reads other drafts and day logs, which no later change would deliver.
-      if (!body.user.site_ids.includes(siteId) || body.user.role !== previousUser?.role) {
+      if (!body.user.site_ids.includes(siteId)) {
         await this.storage.remove(getProgressKey(siteId));
         await this.cache.deleteSiteRecords(siteId);
       }

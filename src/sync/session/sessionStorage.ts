@@ -1,7 +1,7 @@
 import type { Instant, Session, User } from '../../api/generated';
 import { toMilliseconds } from '../../domain/siteTime';
 import type { SessionEndReason } from '../../redux/session/slice';
-import type { AppServices } from '../../services/AppServices';
+import type { RuntimeServices } from '../../services/RuntimeServices';
 import { JsonStorage } from '../storage/JsonStorage';
 
 const NAMESPACE = 'device/1/';
@@ -18,35 +18,38 @@ export interface StoredSession {
   endReason?: SessionEndReason;
 }
 
-function getStorage(services: AppServices): JsonStorage {
+function getStorage(services: RuntimeServices): JsonStorage {
   return new JsonStorage(services.keyValueStore, NAMESPACE);
 }
 
-export function readServerUrl(services: AppServices): Promise<string | undefined> {
+export function readServerUrl(services: RuntimeServices): Promise<string | undefined> {
   return getStorage(services).read(SERVER_URL_KEY);
 }
 
 /** Also removes the stored session, so that its token can never reach another server. */
-export function writeServerUrl(services: AppServices, serverUrl: string): Promise<void> {
+export function writeServerUrl(services: RuntimeServices, serverUrl: string): Promise<void> {
   return getStorage(services).commit({ [SERVER_URL_KEY]: serverUrl }, [SESSION_KEY]);
 }
 
-export function readStoredSession(services: AppServices): Promise<StoredSession | undefined> {
+export function readStoredSession(services: RuntimeServices): Promise<StoredSession | undefined> {
   return getStorage(services).read(SESSION_KEY);
 }
 
-export function writeStoredSession(services: AppServices, session: StoredSession): Promise<void> {
+export function writeStoredSession(
+  services: RuntimeServices,
+  session: StoredSession,
+): Promise<void> {
   return getStorage(services).write(SESSION_KEY, session);
 }
 
-export async function deleteStoredSession(services: AppServices): Promise<void> {
+export async function deleteStoredSession(services: RuntimeServices): Promise<void> {
   await getStorage(services).remove(SESSION_KEY);
   await services.credentialStore.deleteSecret();
 }
 
 /** The order of the writes never leaves one user's details beside another user's token. */
 export async function storeSession(
-  services: AppServices,
+  services: RuntimeServices,
   serverUrl: string,
   session: Session,
 ): Promise<StoredSession> {

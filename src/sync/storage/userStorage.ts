@@ -1,4 +1,4 @@
-import type { AppServices } from '../../services/AppServices';
+import type { RuntimeServices } from '../../services/RuntimeServices';
 import { JsonStorage } from './JsonStorage';
 
 /** Increment with a migration: work exists nowhere else. */
@@ -29,7 +29,7 @@ function getCacheNamespace(owner: StorageOwner): string {
   return `${CACHE_ROOT}${CACHE_FORMAT_VERSION}/${getOwnerPath(owner)}`;
 }
 
-export function createUserStorage(services: AppServices, owner: StorageOwner): UserStorage {
+export function createUserStorage(services: RuntimeServices, owner: StorageOwner): UserStorage {
   const workNamespace = `work/${WORK_FORMAT_VERSION}/${getOwnerPath(owner)}`;
   return {
     work: new JsonStorage(services.keyValueStore, workNamespace),
@@ -39,7 +39,10 @@ export function createUserStorage(services: AppServices, owner: StorageOwner): U
 }
 
 /** Deletes the caches of every user and format version, except the current one of `keptOwner`. */
-export async function deleteCaches(services: AppServices, keptOwner?: StorageOwner): Promise<void> {
+export async function deleteCaches(
+  services: RuntimeServices,
+  keptOwner?: StorageOwner,
+): Promise<void> {
   const keptNamespace = keptOwner && getCacheNamespace(keptOwner);
   // The cursors are in the first store, so an interruption leaves none without its records.
   for (const store of [services.keyValueStore, services.historyStore]) {
