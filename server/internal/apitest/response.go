@@ -76,11 +76,13 @@ func validateResponse(request *http.Request, response *Response) error {
 		return err
 	}
 	isFile := response.Header.Get("Content-Disposition") != "" || !strings.Contains(response.Header.Get("Content-Type"), "json")
+	// The body is still compressed only if the test set Accept-Encoding itself.
+	isCompressed := response.Header.Get("Content-Encoding") != ""
 	input := &openapi3filter.ResponseValidationInput{
 		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, Route: route},
 		Status:                 response.Status,
 		Header:                 response.Header,
-		Options:                &openapi3filter.Options{IncludeResponseStatus: true, ExcludeResponseBody: isFile},
+		Options:                &openapi3filter.Options{IncludeResponseStatus: true, ExcludeResponseBody: isFile || isCompressed},
 	}
 	return openapi3filter.ValidateResponse(request.Context(), input.SetBodyBytes(response.Body))
 }

@@ -30,6 +30,8 @@ type Server struct {
 	Pool        *pgxpool.Pool
 	Clock       *Clock
 	Application *application.Application
+	// BeginShutdown has the effect of SIGTERM.
+	BeginShutdown func()
 
 	t          testing.TB
 	keys       *secret.Keys
@@ -77,14 +79,15 @@ func StartServer(t testing.TB, databaseURL string, clock *Clock, configure ...fu
 		require.NoError(t, <-serveResult)
 	})
 	return &Server{
-		URL:         "http://" + listener.Addr().String(),
-		DatabaseURL: databaseURL,
-		Pool:        pool,
-		Clock:       clock,
-		Application: app,
-		t:           t,
-		keys:        keys,
-		httpClient:  httpClient,
+		URL:           "http://" + listener.Addr().String(),
+		DatabaseURL:   databaseURL,
+		Pool:          pool,
+		Clock:         clock,
+		Application:   app,
+		BeginShutdown: cancel,
+		t:             t,
+		keys:          keys,
+		httpClient:    httpClient,
 	}
 }
 

@@ -35,6 +35,9 @@ type Server struct {
 	TrustedProxies      []string `env:"TRUSTED_PROXIES"`
 	AddressRequestLimit int      `env:"ADDRESS_REQUEST_LIMIT"`
 	MediaStore          string   `env:"MEDIA_STORE" envDefault:"media"`
+	AssistantURL        string   `env:"ASSISTANT_URL"`
+	AssistantModel      string   `env:"ASSISTANT_MODEL"`
+	AssistantAPIKey     string   `env:"ASSISTANT_API_KEY"`
 }
 
 // Load parses settings from environment, which has the form of os.Environ, and validates them.

@@ -46,12 +46,19 @@ func (h *Handlers) logRequest(c *gin.Context) {
 	h.Logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
 }
 
-func respondToPanic(c *gin.Context, recovered any) {
-	// A handler raises this to abort a response that it has started. net/http closes the connection.
-	if err, isError := recovered.(error); isError && errors.Is(err, http.ErrAbortHandler) {
-		panic(err)
-	}
-	respondError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+// recoverFromPanic differs from gin.Recovery in passing http.ErrAbortHandler on, so that net/http
+// closes the connection and an aborted download does not look complete.
+func recoverFromPanic(c *gin.Context) {
+	defer func() {
+		recovered := recover()
+		if err, isError := recovered.(error); isError && errors.Is(err, http.ErrAbortHandler) {
+			panic(err)
+		}
+		if recovered != nil {
+			respondError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+		}
+	}()
+	c.Next()
 }
 
 func setSecurityHeaders(c *gin.Context) {

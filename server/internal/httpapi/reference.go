@@ -32,5 +32,5 @@ func (h *Handlers) GetReferenceData(c *gin.Context, params api.GetReferenceDataP
 		c.Status(http.StatusNotModified)
 		return
 	}
-	c.Data(http.StatusOK, jsonMediaType, body)
+	respond(c, http.StatusOK, json.RawMessage(body), nil)
 }

@@ -21,7 +21,8 @@ import (
 	"uptower/internal/problem"
 )
 
-// A smaller response fits in one packet, so compressing it only costs time.
+// A smaller response fits in one packet, so compressing it only costs time. Send JSON with respond:
+// gin-contrib/gzip mislabels a smaller response that sets Content-Length, as c.Data does.
 const minimumCompressedBytes = 1400
 
 // Gin's mode is global, and its default prints debugging output.
@@ -58,7 +59,7 @@ func NewRouter(handlers *Handlers, trustedProxies []string) (http.Handler, error
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(handlers.logRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic), setSecurityHeaders)
+	router.Use(handlers.logRequest, recoverFromPanic, setSecurityHeaders)
 	router.NoRoute(func(c *gin.Context) { respondError(c, problem.NotFound("endpoint")) })
 	router.NoMethod(func(c *gin.Context) {
 		respondError(c, problem.New(http.StatusMethodNotAllowed, "method_not_allowed", "the endpoint does not support this method"))
@@ -71,6 +72,8 @@ func NewRouter(handlers *Handlers, trustedProxies []string) (http.Handler, error
 		abortOnError(extendTransferDeadlines),
 		abortOnError(validateRequest),
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minimumCompressedBytes), gzip.WithCustomShouldCompressFn(shouldCompress)),
+		// A panic that unwinds through gzip would be sent as a 200.
+		recoverFromPanic,
 	)
 	RegisterHandlersWithOptions(routes, handlers, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, _ error, _ int) { respondError(c, problem.Invalid("parameters", "invalid")) },
