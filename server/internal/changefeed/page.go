@@ -21,7 +21,11 @@ import (
 	"uptower/internal/turbine"
 )
 
-const defaultPageLimit = 200
+const (
+	defaultPageLimit = 200
+	// maximumPageInspectionCount bounds a page's size, because an inspection has up to 2,000 results.
+	maximumPageInspectionCount = 20
+)
 
 // ReadPage returns the next changes of one site that the caller may read.
 //
@@ -44,9 +48,9 @@ func ReadPage(ctx context.Context, querier database.Querier, caller access.Calle
 	if err != nil {
 		return api.ChangePage{}, err
 	}
-	if len(changes) > request.Limit {
-		changes = changes[:request.Limit]
-		cursor.Position = changes[request.Limit-1].ChangeNumber
+	if pageLength := calculatePageLength(changes, request.Limit); pageLength < len(changes) {
+		changes = changes[:pageLength]
+		cursor.Position = changes[pageLength-1].ChangeNumber
 	} else {
 		cursor.Position, cursor.Snapshot = endPosition, nil
 	}
@@ -58,6 +62,19 @@ func ReadPage(ctx context.Context, querier database.Querier, caller access.Calle
 	page.HasMore, page.ServerTime = cursor.Position < counterValue, now.UTC()
 	page.Cursor, err = database.EncodeCursor(cursor)
 	return page, err
+}
+
+func calculatePageLength(changes []change, limit int) int {
+	inspectionCount := 0
+	for index, change := range changes {
+		if change.RecordType == api.RecordTypeInspection {
+			inspectionCount++
+		}
+		if index == limit || inspectionCount > maximumPageInspectionCount {
+			return index
+		}
+	}
+	return len(changes)
 }
 
 // loadRecords takes one query for each record type that has changes.

@@ -41,6 +41,21 @@ func TestPullWithoutChangesIsUnderOneKilobyte(t *testing.T) {
 	require.Equal(t, cursor, apitest.Decode[api.ChangePage](response, http.StatusOK).Cursor)
 }
 
+func TestPageEndsAfter20Inspections(t *testing.T) {
+	t.Parallel()
+	site := fieldtest.NewSite(t)
+	template := site.CreateTemplate()
+	for range 21 {
+		site.CreateInspection(template)
+	}
+
+	page := site.PullPage(site.Colleague, "", 200)
+
+	require.Len(t, page.Inspections, 20)
+	require.True(t, page.HasMore)
+	require.Len(t, site.PullChanges(site.Colleague, page.Cursor).Inspections, 1)
+}
+
 func TestDraftsAndDayLogsReachOnlyTheirAuthorAndSupervisors(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
