@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { assistantScreens } from './groups/assistant';
+import { attachmentScreens } from './groups/attachments';
 import { dayLogScreens } from './groups/dayLog';
 import { errorCodeScreens } from './groups/errorCodes';
 import { importScreens } from './groups/imports';
@@ -29,6 +30,7 @@ export const RootNavigator = memo(function RootNavigator() {
     <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Tabs" component={RoleTabs} />
       {assistantScreens}
+      {attachmentScreens}
       {dayLogScreens}
       {errorCodeScreens}
       {importScreens}

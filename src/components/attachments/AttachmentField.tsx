@@ -1,0 +1,77 @@
+import { Keyboard } from 'react-native';
+import type { AttachmentKind } from '../../api/generated';
+import { MAX_ATTACHMENT_COUNT, type AttachmentOwner } from '../../domain/attachments';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAttachFiles } from '../../hooks/useAttachFiles';
+import { useAttachments } from '../../hooks/useAttachments';
+import { useServices } from '../../services/ServicesContext';
+import { attachmentKindAppearances } from '../../theme/appearances';
+import { Chip } from '../ui/Chip';
+import { FieldError } from '../ui/FieldError';
+import { FieldFrame } from '../ui/FieldFrame';
+import { Inline } from '../ui/Inline';
+import { AttachmentList } from './AttachmentList';
+
+const KINDS: AttachmentKind[] = ['photo', 'video', 'file'];
+
+interface Props {
+  /** The owner need not exist yet. In a recycled list row, key the field by `owner.id`. */
+  owner: AttachmentOwner;
+  /** False for a submitted record, which keeps the files that the server has. */
+  canRemoveUploaded: boolean;
+  /** Without one, the field has no heading. */
+  label?: string;
+}
+
+/** Adds and removes attachments. Each change is stored at once, apart from the form around it. */
+export function AttachmentField({ owner, canRemoveUploaded, label }: Props) {
+  const navigation = useAppNavigation();
+  const { filePicker } = useServices();
+  const items = useAttachments(owner);
+  const { attachFiles, errorMessage } = useAttachFiles(owner, 'file');
+  const isFull = items.length >= MAX_ATTACHMENT_COUNT;
+
+  async function pickDocuments() {
+    const result = await filePicker.pickDocuments({ type: 'any', allowMultiple: true });
+    return result.status === 'picked' ? result.files : [];
+  }
+
+  async function addAttachment(kind: AttachmentKind) {
+    Keyboard.dismiss();
+    if (kind === 'file') {
+      await attachFiles(pickDocuments);
+    } else {
+      navigation.navigate('Capture', { owner, mode: kind });
+    }
+  }
+
+  return (
+    <FieldFrame
+      label={label ?? 'Attachments'}
+      hideLabel={!label}
+      optional
+      hint={isFull ? `The limit is ${MAX_ATTACHMENT_COUNT} attachments.` : undefined}
+    >
+      {items.length > 0 && (
+        <AttachmentList
+          owner={owner}
+          items={items}
+          removalScope={canRemoveUploaded ? 'all' : 'notUploaded'}
+        />
+      )}
+      <Inline>
+        {KINDS.map(kind => (
+          <Chip
+            key={kind}
+            label={attachmentKindAppearances[kind].label}
+            icon={attachmentKindAppearances[kind].icon}
+            accessibilityLabel={`Add ${kind}`}
+            disabled={isFull}
+            onPress={() => addAttachment(kind)}
+          />
+        ))}
+      </Inline>
+      {errorMessage && <FieldError message={errorMessage} />}
+    </FieldFrame>
+  );
+}

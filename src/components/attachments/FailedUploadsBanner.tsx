@@ -1,0 +1,29 @@
+import { describeError } from '../../api/errorMessages';
+import { formatCount } from '../../domain/formatCount';
+import { useWorkspace } from '../../hooks/useRuntime';
+import type { AttachmentItem } from '../../redux/uploads/slice';
+import { logFailure } from '../../sync/logFailure';
+import { Banner } from '../ui/Banner';
+
+interface Props {
+  /** The banner shows only if one of these has failed. */
+  items: AttachmentItem[];
+}
+
+export function FailedUploadsBanner({ items }: Props) {
+  const { uploads } = useWorkspace();
+  const failedItems = items.filter(item => item.status === 'failed');
+  if (failedItems.length === 0) {
+    return null;
+  }
+  const retryUploads = () =>
+    logFailure('retrying uploads', Promise.all(failedItems.map(({ id }) => uploads.retry(id))));
+  return (
+    <Banner
+      tone="danger"
+      title={`${formatCount(failedItems.length, 'upload', 'uploads')} failed`}
+      message={describeError(failedItems[0]?.lastError)}
+      action={{ label: 'Retry upload', onPress: retryUploads }}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import type { UserNotification } from '../../api/generated';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import {
+  BANNER_DURATION_MS,
+  NotificationHost,
+} from '../../components/notifications/NotificationHost';
+import { NotificationSettings } from '../../components/notifications/NotificationSettings';
+import { notificationScreens } from '../../navigation/groups/notifications';
+import { navigationRef } from '../../navigation/navigationRef';
+import { RootStack } from '../../navigation/RootStack';
+import { createTestChangePage, createTestNotification } from '../../testing/factories';
+import { createFakeServices } from '../../testing/fakes/createFakeServices';
+import { renderWithServices } from '../../testing/renderWithServices';
+
+const ASSIGNMENT = createTestNotification({ title: 'New task', body: 'T-07', task_id: 'task-id' });
+const TASK_ROUTE = { name: 'TaskDetail', params: { taskId: 'task-id' } };
+
+function renderNotifications(
+  notifications: UserNotification[] = [],
+  services = createFakeServices(),
+) {
+  return renderWithServices(
+    <>
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Screen name="Tabs">
+          {() => (
+            <>
+              <NotificationBell />
+              <NotificationSettings />
+            </>
+          )}
+        </RootStack.Screen>
+        <RootStack.Screen name="TaskDetail">{() => null}</RootStack.Screen>
+        {notificationScreens}
+      </RootStack.Navigator>
+      <NotificationHost />
+    </>,
+    { records: { notification: notifications }, isOnline: false, services },
+  );
+}
+
+const pressButton = (name: string | RegExp) =>
+  fireEventAsync.press(screen.getByRole('button', { name }));
+
+describe('the list', () => {
+  it('opens the task of a notification and marks it read', async () => {
+    await renderNotifications([ASSIGNMENT]);
+    await pressButton('Notifications, 1 unread');
+
+    await pressButton(/New task/);
+    expect(navigationRef.getCurrentRoute()).toMatchObject(TASK_ROUTE);
+    await act(async () => navigationRef.goBack());
+
+    expect(screen.queryByText('Unread')).toBeNull();
+  });
+
+  it('marks all as read without a connection', async () => {
+    await renderNotifications([ASSIGNMENT, createTestNotification()]);
+    await pressButton('Notifications, 2 unread');
+
+    await pressButton('Mark all as read');
+
+    expect(screen.queryAllByText('Unread')).toEqual([]);
+  });
+
+  it('gains a notification that was sent while the phone was offline', async () => {
+    const { server, services } = await renderNotifications();
+    server.respond('GET /sync/changes', createTestChangePage({ notifications: [ASSIGNMENT] }));
+
+    await act(async () => services.connectivity.setOnline(true));
+
+    expect(screen.getByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+  });
+});
+
+describe('the banner', () => {
+  it('opens the task', async () => {
+    const { services } = await renderNotifications();
+    await act(() => services.pushChannel.deliverMessage(ASSIGNMENT));
+
+    await pressButton('New task. T-07');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject(TASK_ROUTE);
+  });
+
+  it('hides itself', async () => {
+    const { services } = await renderNotifications();
+    await act(() => services.pushChannel.deliverMessage(ASSIGNMENT));
+
+    await act(async () => services.clock.advanceBy(BANNER_DURATION_MS));
+
+    expect(screen.queryByText('New task')).toBeNull();
+  });
+
+  it('does not appear while notifications are off', async () => {
+    const { services } = await renderNotifications();
+    await fireEventAsync.press(screen.getByRole('switch', { name: 'Notifications' }));
+
+    await act(() => services.pushChannel.deliverMessage(ASSIGNMENT));
+
+    expect(screen.queryByText('New task')).toBeNull();
+  });
+});
+
+describe('the settings', () => {
+  it.each([
+    [{ backgroundDelivery: 'periodic' }, /at once only while Uptower is open/],
+    [{ backgroundDelivery: 'batteryRestricted' }, /Open battery settings/],
+    [{ permissionStatus: 'denied' }, /Notifications are blocked/],
+  ])('explain %j', async (channelState, expectedText) => {
+    const services = createFakeServices();
+    Object.assign(services.pushChannel, channelState);
+
+    await renderNotifications([], services);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
