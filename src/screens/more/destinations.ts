@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wind from 'lucide-react-native/icons/wind';
 import type { Role } from '../../api/generated';
 import type { RootRoutes } from '../../navigation/routes';
@@ -35,6 +36,7 @@ const WORK_DESTINATIONS: Destination[] = [
   },
   { route: 'Turbines', title: 'Turbines', subtitle: 'Status, readings and history', icon: Wind },
   { route: 'Drafts', title: 'Drafts', subtitle: 'Work you haven’t submitted', icon: FilePen },
+  { route: 'Sync', title: 'Sync', subtitle: 'Work waiting to be sent', icon: RefreshCw },
 ];
 
 const MANAGEMENT_DESTINATIONS: Destination[] = [

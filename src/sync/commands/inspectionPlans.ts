@@ -1,5 +1,5 @@
 import type { InspectionCreate, InspectionResultInput } from '../../api/generated';
-import type { OutboxChange, OutboxWrite } from '../../redux/outbox/types';
+import type { OutboxChange, OutboxItem, OutboxWrite } from '../../redux/outbox/types';
 import { selectRecord } from '../../redux/records/selectors';
 import { selectReferenceLookup } from '../../redux/referenceData/selectors';
 import {
@@ -14,6 +14,11 @@ import {
   type PlanContext,
   type WriteTarget,
 } from './itemBuilder';
+
+type InspectionSave = OutboxItem<'createInspection' | 'updateInspection'>;
+
+/** Bounds what one answer rewrites in storage, however long the checklist is. */
+const MAX_MERGED_ANSWER_COUNT = 50;
 
 function getTarget({ state }: PlanContext, inspection: InspectionCreate): WriteTarget {
   const { id, turbine_id, template_version_id, task_id } = inspection;
@@ -40,12 +45,22 @@ function mergeAnswers(
   return [...answersByKey.values()];
 }
 
+/** A refused save is always replaced. An unsent draft is replaced only while it has room. */
+function listReplacedSaves(saves: InspectionSave[], input: InspectionCreate): InspectionSave[] {
+  const supersededSaves = listSupersededSaves(saves);
+  const [firstSave] = supersededSaves;
+  const isFull =
+    firstSave?.status === 'pending' &&
+    mergeAnswers(firstSave.payload.results, input.results).length > MAX_MERGED_ANSWER_COUNT;
+  return isFull ? [] : supersededSaves;
+}
+
 /** `input.results` needs only the answers that changed. */
 export function planInspectionSave(context: PlanContext, input: InspectionCreate): OutboxChange {
   const { state } = context;
   const { id, turbine_id, task_id, template_version_id, started_at, status } = input;
   const saves = listItemsOf(state, id, ['createInspection', 'updateInspection']);
-  const replacedItems = listSupersededSaves(saves);
+  const replacedItems = listReplacedSaves(saves, input);
   const isRepeatedSubmission = status === 'submitted' && saves.at(-1)?.payload.status === status;
   if (isRepeatedSubmission && replacedItems.length === 0) {
     return {};
