@@ -1,0 +1,99 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { SessionExpiryWarning } from '../../components/SessionExpiryWarning';
+import { SyncBadge } from '../../components/SyncBadge';
+import { TaskListPage } from '../../components/tasks/TaskListPage';
+import { AddButton } from '../../components/ui/AddButton';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { NoMatchesState } from '../../components/ui/NoMatchesState';
+import { SearchField } from '../../components/ui/SearchField';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { formatLongDate, getSiteDate } from '../../domain/siteTime';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useClock';
+import { useSites, useSiteTimezone } from '../../hooks/useReferenceData';
+import { spacing } from '../../theme/metrics';
+import { DispatchCounts } from './components/DispatchCounts';
+import { DispatchFilterChips } from './components/DispatchFilterChips';
+import { EMPTY_FILTERS, hasActiveFilters } from './dispatchFilters';
+import { useDispatchBoard } from './useDispatchBoard';
+
+export function DispatchScreen() {
+  const navigation = useAppNavigation();
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const [isSearching, setIsSearching] = useState(false);
+  const today = getSiteDate(useNow(), useSiteTimezone(filters.siteId));
+  const siteCount = useSites().length;
+  const { sections, countTasks } = useDispatchBoard(filters);
+
+  const openEditor = () => navigation.navigate('TaskEditor');
+
+  function toggleSearch() {
+    setFilters({ ...filters, searchText: '' });
+    setIsSearching(!isSearching);
+  }
+
+  return (
+    <TaskListPage
+      header={
+        <>
+          <TabHeader title="Dispatch" overline={formatLongDate(today)}>
+            <SyncBadge />
+            <IconButton
+              icon={isSearching ? X : Search}
+              label={isSearching ? 'Close search' : 'Search'}
+              onPress={toggleSearch}
+            />
+            <NotificationBell />
+          </TabHeader>
+          {isSearching && (
+            <View style={styles.search}>
+              <SearchField
+                autoFocus
+                label="Search tasks"
+                placeholder="Title, turbine, code or person"
+                value={filters.searchText}
+                onChangeText={searchText => setFilters({ ...filters, searchText })}
+              />
+            </View>
+          )}
+          <DispatchFilterChips filters={filters} today={today} onChange={setFilters} />
+        </>
+      }
+      summary={
+        <>
+          <SessionExpiryWarning />
+          <OfflineBanner />
+          {!isSearching && (
+            <DispatchCounts filters={filters} countTasks={countTasks} onChange={setFilters} />
+          )}
+        </>
+      }
+      sections={sections}
+      showsAssignees
+      showsSites={siteCount > 1 && !filters.siteId}
+      emptyState={
+        hasActiveFilters(filters) ? (
+          <NoMatchesState onClear={() => setFilters(EMPTY_FILTERS)} />
+        ) : (
+          <EmptyState
+            title="No open tasks"
+            message="A task reaches the crew’s phones as soon as you dispatch it."
+            action={{ label: 'Create a task', onPress: openEditor }}
+          />
+        )
+      }
+      addButton={<AddButton label="New task" onPress={openEditor} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { RecordSyncNotice } from '../../../components/RecordSyncNotice';
+import { BarHeader } from '../../../components/ui/BarHeader';
+import { ScrollPage } from '../../../components/ui/ScrollPage';
+import { listAllowedTransitions } from '../../../domain/taskTransitions';
+import { useRefresh } from '../../../hooks/useRefresh';
+import { useCurrentUser } from '../../../hooks/useSession';
+import type { LocalTask } from '../../../redux/records/types';
+import { FollowUpSource } from './FollowUpSource';
+import { LinkedRecordList } from './LinkedRecordList';
+import { TaskActionBar } from './TaskActionBar';
+import { TaskFacts } from './TaskFacts';
+import { TaskHeading } from './TaskHeading';
+import { TaskMenu } from './TaskMenu';
+import { TaskSheets, type TaskSheetName } from './TaskSheets';
+import { TaskStatusCard } from './TaskStatusCard';
+import { TaskTimeline } from './TaskTimeline';
+import { TaskTurbineCard } from './TaskTurbineCard';
+
+interface Props {
+  task: LocalTask;
+}
+
+export function TaskDetail({ task }: Props) {
+  const user = useCurrentUser();
+  const { refresh } = useRefresh();
+  const [openSheet, setOpenSheet] = useState<TaskSheetName>();
+  const hasActions = listAllowedTransitions(task, user).length > 0;
+
+  return (
+    <>
+      <ScrollPage
+        header={
+          <BarHeader title="Task" subtitle={task.reference_number ?? 'Not sent yet'}>
+            <TaskMenu task={task} onOpenSheet={setOpenSheet} />
+          </BarHeader>
+        }
+        footer={hasActions && <TaskActionBar task={task} onOpenSheet={setOpenSheet} />}
+        onRefresh={refresh}
+      >
+        <RecordSyncNotice recordId={task.id} />
+        <TaskHeading task={task} />
+        <TaskStatusCard task={task} onOpenSheet={setOpenSheet} />
+        <TaskTurbineCard task={task} />
+        {task.source_inspection_id && task.source_item_key && (
+          <FollowUpSource inspectionId={task.source_inspection_id} itemKey={task.source_item_key} />
+        )}
+        <TaskFacts task={task} />
+        <LinkedRecordList task={task} />
+        <TaskTimeline task={task} onComment={() => setOpenSheet('comment')} />
+      </ScrollPage>
+      <TaskSheets task={task} openSheet={openSheet} onClose={() => setOpenSheet(undefined)} />
+    </>
+  );
+}
