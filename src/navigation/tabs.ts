@@ -1,12 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import History from 'lucide-react-native/icons/history';
+import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ComponentType } from 'react';
 import type { Role } from '../api/generated';
 import { DayLogTabScreen } from '../screens/dayLog/DayLogTabScreen';
+import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabRoutes } from './routes';
 
 export interface TabDefinition {
@@ -19,12 +23,20 @@ export interface TabDefinition {
 }
 
 const TABS: TabDefinition[] = [
+  { name: 'TodayTab', label: 'Today', icon: House, component: TodayScreen, role: 'technician' },
   {
     name: 'DayLogTab',
     label: 'Day log',
     icon: NotebookPen,
     component: DayLogTabScreen,
     role: 'technician',
+  },
+  {
+    name: 'DispatchTab',
+    label: 'Dispatch',
+    icon: RadioTower,
+    component: DispatchScreen,
+    role: 'supervisor',
   },
   { name: 'HistoryTab', label: 'History', icon: History, component: HistoryScreen },
   { name: 'MoreTab', label: 'More', icon: LayoutGrid, component: MoreScreen },
