@@ -12,7 +12,9 @@ const descriptionSchema = z.string().max(MAX_DESCRIPTION_LENGTH, 'Use at most 8,
 
 /** A draft needs a turbine, and values that the server can store. */
 export const reportDraftSchema = z.object({
-  turbine_id: z.string().min(1, 'Choose a turbine'),
+  turbine_id: z
+    .string()
+    .refine(Boolean, { message: 'Choose a turbine', params: { code: 'required' } }),
   error_codes: errorCodesSchema,
   no_error_code: z.boolean(),
   started_at: z.string(),

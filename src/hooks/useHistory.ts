@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { HistoryItem } from '../api/generated';
 import { useHistoryPagesInfiniteQuery } from '../api/historyPages';
@@ -44,7 +44,7 @@ export function useHistory(filters: HistoryFilters): HistoryResult {
   const unsyncedItems = useAppSelector(selectUnsyncedItems);
   const cachedItems = useCachedHistory(filters);
   const query = useHistoryPagesInfiniteQuery(filters, { skip: !isOnline });
-  const { currentData, hasNextPage } = query;
+  const { currentData, hasNextPage, fetchNextPage } = query;
   const isRanked = Boolean(filters.searchText);
 
   const items = useMemo(() => {
@@ -67,17 +67,27 @@ export function useHistory(filters: HistoryFilters): HistoryResult {
   }
 
   const status = getStatus();
+  const canLoadNextPage = status === 'ready' && hasNextPage;
+  const lastPage = currentData?.pages.at(-1);
+
+  // A text search can return a page without items, which gives the list no reason to ask again.
+  useEffect(() => {
+    if (canLoadNextPage && lastPage?.items.length === 0) {
+      void fetchNextPage();
+    }
+  }, [canLoadNextPage, lastPage, fetchNextPage]);
+
   return {
     items,
     status,
     isCacheOnly: !currentData,
     error: query.error,
     loadNextPage() {
-      if (status === 'ready' && hasNextPage) {
-        void query.fetchNextPage();
+      if (canLoadNextPage) {
+        void fetchNextPage();
       }
     },
-    retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+    retry: () => void (query.isFetchNextPageError ? fetchNextPage() : query.refetch()),
     refresh: () => Promise.all([pullChanges(), isOnline ? query.refetch() : undefined]),
   };
 }

@@ -1,6 +1,6 @@
 import { AutosaveFailureGuard } from '../../../components/AutosaveFailureGuard';
 import { DeleteButton } from '../../../components/DeleteButton';
-import { RecordSyncNotice } from '../../../components/RecordSyncNotice';
+import { SyncFailureBanner } from '../../../components/SyncFailureBanner';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Banner } from '../../../components/ui/Banner';
 import { BarHeader } from '../../../components/ui/BarHeader';
@@ -54,7 +54,7 @@ export function DayLogForm(options: DayLogFormOptions) {
       }
     >
       {autosave.error && !isSubmitting && <AutosaveFailureGuard />}
-      {!isNew && <RecordSyncNotice recordId={entryId} />}
+      <SyncFailureBanner recordId={entryId} />
       {autosave.savedValue && (
         <Banner message="This is what you left unsaved. Check its date and time." />
       )}

@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
-import { RecordSyncNotice } from '../../../components/RecordSyncNotice';
+import { SyncFailureBanner } from '../../../components/SyncFailureBanner';
 import { Banner } from '../../../components/ui/Banner';
 import { CardRow } from '../../../components/ui/CardRow';
 import { IconTile } from '../../../components/ui/IconTile';
@@ -25,7 +25,7 @@ export function ReportEditorNotices({ source }: Props) {
 
   return (
     <>
-      {report?.syncState === 'failed' && <RecordSyncNotice recordId={reportId} />}
+      <SyncFailureBanner recordId={reportId} />
       <RequestedChangesBanner review={report?.review} />
       {isInputStale && (
         <Banner

@@ -1,0 +1,95 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { summarizeReport } from '../../domain/historyItems';
+import { createTestReport } from '../../testing/factories';
+import {
+  FakeApiServer,
+  createProblemResponse,
+  waitForAbort,
+  type Responder,
+} from '../../testing/FakeApiServer';
+import { renderWithServices } from '../../testing/renderWithServices';
+import { enterText, pressControl } from '../../testing/userActions';
+import { HistoryScreen, SEARCH_DELAY_MS } from './HistoryScreen';
+
+const CACHED_REPORTS = [
+  createTestReport({ problem: 'Gearbox oil leak', error_codes: ['2-1'] }),
+  createTestReport({ problem: 'Anemometer iced' }),
+];
+
+function createPage(problem: string, nextCursor: string | null = null) {
+  const report = createTestReport({ problem, started_at: '2020-02-01T08:00:00Z' });
+  return { items: [summarizeReport(report)], next_cursor: nextCursor };
+}
+
+/** Without `respondToSearch` the phone is offline. */
+function renderHistory(respondToSearch?: Responder) {
+  const server = new FakeApiServer();
+  server.respond('GET /history', respondToSearch);
+  return renderWithServices(<HistoryScreen />, {
+    server,
+    isOnline: respondToSearch !== undefined,
+    records: { report: CACHED_REPORTS },
+  });
+}
+
+describe('HistoryScreen', () => {
+  it('says how far back it reaches offline', async () => {
+    await renderHistory();
+
+    expect(screen.getByText(/Offline.*back to 11 Dec 2025/)).toBeOnTheScreen();
+  });
+
+  it('finds a cached report offline despite a typo', async () => {
+    const { services } = await renderHistory();
+
+    await enterText('Search history', 'gerabox');
+    await act(async () => services.clock.advanceBy(SEARCH_DELAY_MS));
+
+    expect(screen.getByText('Gearbox oil leak')).toBeOnTheScreen();
+    expect(screen.queryByText('Anemometer iced')).not.toBeOnTheScreen();
+  });
+
+  it('filters by a code as the manufacturer prints it', async () => {
+    await renderHistory();
+
+    await pressControl('Code');
+    await enterText('Error code', '2:1');
+    await pressControl('Show results');
+
+    expect(screen.getByText('Gearbox oil leak')).toBeOnTheScreen();
+    expect(screen.queryByText('Anemometer iced')).not.toBeOnTheScreen();
+  });
+
+  it('lists cached records while the request is unanswered', async () => {
+    await renderHistory(waitForAbort);
+
+    expect(screen.getByText('Gearbox oil leak')).toBeOnTheScreen();
+  });
+
+  it('follows the cursor when the end of the list is in view', async () => {
+    await renderHistory(({ params }) =>
+      params.cursor === 'next' ? createPage('Second page') : createPage('First page', 'next'),
+    );
+
+    expect(await screen.findByText('Second page')).toBeOnTheScreen();
+  });
+
+  it('follows the cursor of a page without items', async () => {
+    await renderHistory(({ params }) =>
+      params.cursor === 'next' ? createPage('Second page') : { items: [], next_cursor: 'next' },
+    );
+
+    expect(await screen.findByText('Second page')).toBeOnTheScreen();
+  });
+
+  it('adds the server’s records after a retry', async () => {
+    const { server } = await renderHistory(() => createProblemResponse({ status: 500 }));
+    await screen.findByText(/The server has a problem/);
+    server.respond('GET /history', createPage('Old fault'));
+
+    await pressControl('Try again');
+
+    expect(await screen.findByText('Old fault')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+
+import { turbineScreens } from '../../navigation/groups/turbines';
+import {
+  TEST_SITE_ID,
+  TEST_TURBINE_ID,
+  TEST_USER_ID,
+  createTestInspection,
+  createTestReport,
+  createTestTemplate,
+  createTestTurbine,
+  createTestUser,
+} from '../../testing/factories';
+import { renderRoute } from '../../testing/renderRoute';
+import type { TestAppOptions } from '../../testing/startTestApp';
+import { enterText, pressControl } from '../../testing/userActions';
+
+describe('TurbinesScreen', () => {
+  const turbine = [
+    createTestTurbine({ id: '10', tag: 'T-10', status: 'stopped' }),
+    createTestTurbine({ id: '2', tag: 'T-2', serial: '41202' }),
+  ];
+  const renderRegister = () =>
+    renderRoute(turbineScreens, { name: 'Turbines' }, { records: { turbine } });
+  const listTags = () => screen.getAllByText(/^T-\d+$/).flatMap(element => element.children);
+
+  it('sorts tags by their numbers', async () => {
+    await renderRegister();
+
+    expect(listTags()).toEqual(['T-2', 'T-10']);
+  });
+
+  it('searches by serial', async () => {
+    await renderRegister();
+
+    await enterText('Search turbines', '41202');
+
+    expect(listTags()).toEqual(['T-2']);
+  });
+
+  it('filters by status', async () => {
+    await renderRegister();
+
+    await pressControl('Stopped 1');
+
+    expect(listTags()).toEqual(['T-10']);
+  });
+});
+
+describe('TurbineDetailScreen offline', () => {
+  const renderDetail = (options?: TestAppOptions) =>
+    renderRoute(
+      turbineScreens,
+      { name: 'TurbineDetail', params: { turbineId: TEST_TURBINE_ID } },
+      { isOnline: false, ...options },
+    );
+
+  it('changes the status', async () => {
+    await renderDetail();
+
+    await pressControl('Status: Operating');
+    await pressControl('Stopped', 'radio');
+
+    expect(screen.getByRole('button', { name: 'Status: Stopped' })).toBeOnTheScreen();
+  });
+
+  it('counts the codes of cached submitted reports', async () => {
+    const report = [createTestReport(), createTestReport(), createTestReport({ status: 'draft' })];
+
+    await renderDetail({ records: { report } });
+
+    expect(screen.getByLabelText('E-104, Yaw motor overheated: 2 reports')).toBeOnTheScreen();
+  });
+
+  it('marks a cached reading that is outside its limits', async () => {
+    const item = {
+      key: 'oil',
+      text: 'Oil pressure',
+      required: true,
+      reading: { unit: 'bar', minimum: 1.8 },
+    };
+    const template = createTestTemplate({ sections: [{ title: 'Gearbox', items: [item] }] });
+    const result = {
+      id: 'result',
+      inspection_id: 'inspection',
+      item_key: item.key,
+      reading: 1.5,
+      answered_by: TEST_USER_ID,
+      attachments: [],
+    };
+
+    await renderDetail({
+      referenceData: { templates: [template] },
+      records: { inspection: [createTestInspection({ id: 'inspection', results: [result] })] },
+    });
+
+    expect(
+      screen.getByLabelText('Oil pressure: 1.5 bar on 10 Mar 2026, outside limits'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('TurbineEditorScreen', () => {
+  const renderEditor = (user = createTestUser({ role: 'supervisor' })) =>
+    renderRoute(turbineScreens, { name: 'TurbineEditor' }, { user });
+
+  it('adds a turbine to the supervisor’s only site', async () => {
+    const { server } = await renderEditor();
+    server.respond('POST /turbines', createTestTurbine());
+
+    await enterText('Tag', ' T-19 ');
+    await pressControl('Save turbine');
+
+    await screen.findByText('T-19 added');
+    expect(server.listRequests('POST /turbines')).toMatchObject([
+      { body: { tag: 'T-19', site_id: TEST_SITE_ID } },
+    ]);
+  });
+
+  it('shows a duplicate tag at its field', async () => {
+    const { server } = await renderEditor();
+    server.refuse('POST /turbines', { status: 422, errors: [{ field: 'tag', code: 'duplicate' }] });
+
+    await enterText('Tag', 'T-07');
+    await pressControl('Save turbine');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/already/);
+  });
+
+  it('denies access to a technician', async () => {
+    await renderEditor(createTestUser());
+
+    expect(screen.getByText('No access')).toBeOnTheScreen();
+  });
+});
