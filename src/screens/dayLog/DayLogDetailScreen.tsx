@@ -1,5 +1,6 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
+import { AttachmentGallery } from '../../components/attachments/AttachmentGallery';
 import { RecordPlaceholderPage } from '../../components/RecordPlaceholderPage';
 import { RecordSyncNotice } from '../../components/RecordSyncNotice';
 import { TurbineRow } from '../../components/TurbineRow';
@@ -18,6 +19,7 @@ import { usePerson, useSiteTimezone } from '../../hooks/useReferenceData';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { dayLogCategoryAppearances } from '../../theme/appearances';
+import { getAttachmentOwner } from './getAttachmentOwner';
 import { useCanEditEntry } from './useCanEditEntry';
 
 export function DayLogDetailScreen({ route, navigation }: ScreenProps<'DayLogDetail'>) {
@@ -74,6 +76,7 @@ export function DayLogDetailScreen({ route, navigation }: ScreenProps<'DayLogDet
         )}
         {timezoneName && <DetailRow label="Times are in" value={timezoneName} />}
       </RowGroup>
+      <AttachmentGallery title="Attachments" owner={getAttachmentOwner(entryId)} />
       {!canEdit && entry.user_id === user.id && (
         <AppText variant="secondary" align="center">
           An entry can be changed only on the day it was written.

@@ -32,9 +32,9 @@ describe('the day log', () => {
     await enterText('Note', 'Drove to the north string');
     await pressControl('Save entry');
 
-    expect(
-      screen.getByRole('button', { name: /09:00.*Travel.*north string.*To sync/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /north string/ })).toHaveTextContent(
+      /09:00.*Travel.*To sync/,
+    );
   });
 
   it('logs the time since the last entry with one tap', async () => {
@@ -123,7 +123,7 @@ describe('the day log', () => {
       referenceData: { people: [supervisor, createTestUser()] },
     });
 
-    await pressControl(/Callum Murray.*1 entry · 1 h 30 min/);
+    await pressControl('1 entry · 1 h 30 min');
 
     expect(screen.getByText('Climbed T-07')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { describeError } from '../../api/errorMessages';
@@ -7,8 +7,11 @@ import { useToast } from '../../components/ui/useToast';
 import { createId } from '../../domain/createId';
 import { dayLogEntrySchema, type DayLogFormValues } from '../../domain/dayLog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAttachments } from '../../hooks/useAttachments';
 import type { Autosave } from '../../hooks/useAutosave';
 import { useFieldCommands } from '../../hooks/useFieldCommands';
+import { useOnFormInput } from '../../hooks/useOnFormInput';
+import { getAttachmentOwner } from './getAttachmentOwner';
 
 export interface DayLogAutosave {
   entryId: string;
@@ -34,16 +37,11 @@ export function useDayLogForm({ existingEntryId, defaultValues, autosave }: DayL
     defaultValues: savedValue?.values ?? defaultValues,
     resolver: zodResolver(dayLogEntrySchema),
   });
-  const { getValues, subscribe } = form;
+  const hasUnsavedAttachments =
+    useAttachments(getAttachmentOwner(entryId)).length > 0 && !existingEntryId;
+  const hasInput = form.formState.isDirty || hasUnsavedAttachments || savedValue !== undefined;
 
-  const saveInput = useCallback(
-    () => void save({ entryId, values: getValues() }),
-    [save, entryId, getValues],
-  );
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: saveInput }),
-    [subscribe, saveInput],
-  );
+  useOnFormInput(form, hasUnsavedAttachments, values => void save({ entryId, values }));
 
   const submit = form.handleSubmit(async values => {
     try {
@@ -62,5 +60,5 @@ export function useDayLogForm({ existingEntryId, defaultValues, autosave }: DayL
     }
   });
 
-  return { form, entryId, submit };
+  return { form, entryId, hasInput, submit };
 }

@@ -1,5 +1,6 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
+import { AttachmentGallery } from '../../components/attachments/AttachmentGallery';
 import { RecordPlaceholderPage } from '../../components/RecordPlaceholderPage';
 import { RecordSyncNotice } from '../../components/RecordSyncNotice';
 import { ActionBar } from '../../components/ui/ActionBar';
@@ -17,6 +18,7 @@ import { ReportContentView } from './components/ReportContentView';
 import { RequestedChangesBanner } from './components/RequestedChangesBanner';
 import { RevisionTimeline } from './components/RevisionTimeline';
 import { EDITOR_LABELS } from './editorLabels';
+import { getAttachmentOwner } from './getAttachmentOwner';
 import { getEditorMode } from './useReportSource';
 
 export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDetail'>) {
@@ -54,6 +56,7 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
       <ReportBadges report={report} />
       <RequestedChangesBanner review={report.review} />
       <ReportContentView content={report} siteId={report.site_id} authorId={report.author_id} />
+      <AttachmentGallery title="Attachments" owner={getAttachmentOwner(reportId)} />
       {report.task_id && <LinkedTaskRow taskId={report.task_id} />}
       {report.status === 'submitted' && <RevisionTimeline report={report} />}
     </ScrollPage>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { useToast } from '../../components/ui/useToast';
@@ -6,37 +6,33 @@ import { getReportAutosaveKey, type ReportAutosave } from '../../domain/reportDr
 import type { ReportFormValues } from '../../domain/reportValidation';
 import { toInstant } from '../../domain/siteTime';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAttachments } from '../../hooks/useAttachments';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useGetNow } from '../../hooks/useClock';
+import { useOnFormInput } from '../../hooks/useOnFormInput';
+import { getAttachmentOwner } from './getAttachmentOwner';
 import type { ReportSource } from './useReportSource';
 
 /** Stores every change of `form` on the device, and says where it is when the user leaves. */
-export function useReportAutosave(
-  { reportId, taskId, report }: ReportSource,
-  { getValues, subscribe }: UseFormReturn<ReportFormValues>,
-) {
+export function useReportAutosave(source: ReportSource, form: UseFormReturn<ReportFormValues>) {
+  const { reportId, taskId, report } = source;
   const navigation = useAppNavigation();
   const showToast = useToast();
   const getNow = useGetNow();
   const { save, clear, error } = useAutosave<ReportAutosave>(getReportAutosaveKey(reportId));
+  const hasUnsavedAttachments = useAttachments(getAttachmentOwner(reportId)).length > 0 && !report;
   const hasUnsavedInputRef = useRef(false);
-  const baseRevision = report?.revision;
 
-  const saveInput = useCallback(() => {
+  useOnFormInput(form, hasUnsavedAttachments, values => {
     hasUnsavedInputRef.current = true;
     void save({
       reportId,
       taskId,
-      baseRevision,
-      values: getValues(),
+      baseRevision: report?.revision,
+      values,
       savedAt: toInstant(getNow()),
     });
-  }, [save, reportId, taskId, baseRevision, getValues, getNow]);
-
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: saveInput }),
-    [subscribe, saveInput],
-  );
+  });
 
   useEffect(
     () =>
@@ -53,5 +49,6 @@ export function useReportAutosave(
     return clear();
   }
 
-  return { clear: clearInput, error };
+  const hasInput = form.formState.isDirty || hasUnsavedAttachments || source.autosave !== undefined;
+  return { hasInput, clear: clearInput, error };
 }

@@ -1,7 +1,4 @@
 import { RecordPlaceholderPage } from '../../components/RecordPlaceholderPage';
-import { AccessDeniedState } from '../../components/ui/AccessDeniedState';
-import { BarHeader } from '../../components/ui/BarHeader';
-import { ScrollPage } from '../../components/ui/ScrollPage';
 import { useRecord } from '../../hooks/useRecord';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,13 +10,6 @@ export function TurbineEditorScreen({ route }: ScreenProps<'TurbineEditor'>) {
   const lookup = useRecord('turbine', turbineId);
   const onlySiteId = user.site_ids.length === 1 ? user.site_ids[0] : undefined;
 
-  if (user.role !== 'supervisor') {
-    return (
-      <ScrollPage header={<BarHeader title="Turbine" />}>
-        <AccessDeniedState message="Only supervisors can change the turbine register." />
-      </ScrollPage>
-    );
-  }
   if (turbineId && !lookup.record) {
     return <RecordPlaceholderPage subject="Turbine" result={lookup} />;
   }

@@ -1,4 +1,5 @@
-import type { ReadingLimits, ReadingSeries } from '../../api/generated';
+import type { ReadingSeries } from '../../api/generated';
+import { isOutOfRange } from '../../domain/readings';
 import { toMilliseconds } from '../../domain/siteTime';
 
 /** The share of the value range that is added on a side without a limit. */
@@ -17,13 +18,6 @@ export interface ChartLayout {
   /** The band of values within the limits. */
   bandTop: number;
   bandBottom: number;
-}
-
-export function isWithinLimits(
-  value: number,
-  { minimum = -Infinity, maximum = Infinity }: ReadingLimits,
-): boolean {
-  return value >= minimum && value <= maximum;
 }
 
 function calculateFraction(value: number, start: number, end: number): number {
@@ -48,7 +42,7 @@ export function calculateChartLayout({ points, limits }: ReadingSeries): ChartLa
       key: point.inspection_id,
       x: calculateFraction(toMilliseconds(point.recorded_at), startMs, endMs),
       y: calculateY(point.value),
-      isWithinLimits: isWithinLimits(point.value, limits),
+      isWithinLimits: !isOutOfRange(point.value, limits),
     })),
     bandTop: maximum === undefined ? 0 : calculateY(maximum),
     bandBottom: minimum === undefined ? 1 : calculateY(minimum),
@@ -56,7 +50,7 @@ export function calculateChartLayout({ points, limits }: ReadingSeries): ChartLa
 }
 
 export function isLatestWithinLimits({ points, limits }: ReadingSeries): boolean {
-  return points.slice(-1).every(point => isWithinLimits(point.value, limits));
+  return points.slice(-1).every(point => !isOutOfRange(point.value, limits));
 }
 
 /** Readings that are out of their limits come first, then the longest series. */

@@ -1,3 +1,4 @@
+import { AttachmentField } from '../../../components/attachments/AttachmentField';
 import { AutosaveFailureGuard } from '../../../components/AutosaveFailureGuard';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { SyncFailureBanner } from '../../../components/SyncFailureBanner';
@@ -9,8 +10,10 @@ import { Card } from '../../../components/ui/Card';
 import { FormChoiceGroup } from '../../../components/ui/FormChoiceGroup';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { ScrollPage } from '../../../components/ui/ScrollPage';
+import { useDiscardAttachments } from '../../../hooks/useAttachments';
 import { useFieldCommands } from '../../../hooks/useFieldCommands';
 import { dayLogCategoryAppearances, listAppearanceOptions } from '../../../theme/appearances';
+import { getAttachmentOwner } from '../getAttachmentOwner';
 import { useDayLogForm, type DayLogFormOptions } from '../useDayLogForm';
 import { EntryLocationFields } from './EntryLocationFields';
 import { EntryTimeFields } from './EntryTimeFields';
@@ -20,14 +23,16 @@ const CATEGORY_OPTIONS = listAppearanceOptions(dayLogCategoryAppearances);
 export function DayLogForm(options: DayLogFormOptions) {
   const { autosave } = options;
   const { deleteDayLogEntry } = useFieldCommands();
-  const { form, entryId, submit } = useDayLogForm(options);
-  const { isDirty, isSubmitting, submitCount } = form.formState;
+  const discardAttachments = useDiscardAttachments();
+  const { form, entryId, hasInput, submit } = useDayLogForm(options);
+  const { isSubmitting, submitCount } = form.formState;
   const isNew = !options.existingEntryId;
 
   async function deleteEntry() {
     if (!isNew) {
       await deleteDayLogEntry(entryId);
     }
+    await discardAttachments(entryId);
     await autosave.clear();
   }
 
@@ -36,7 +41,7 @@ export function DayLogForm(options: DayLogFormOptions) {
       submitCount={submitCount}
       header={
         <BarHeader leading="close" title={isNew ? 'New entry' : 'Edit entry'} subtitle="Day log">
-          {(!isNew || isDirty || autosave.savedValue) && (
+          {(!isNew || hasInput) && (
             <DeleteButton
               label="Delete entry"
               question="Delete this entry?"
@@ -79,6 +84,13 @@ export function DayLogForm(options: DayLogFormOptions) {
       <Card>
         <EntryLocationFields form={form} canChangeSite={isNew} />
         <EntryTimeFields control={form.control} entryId={entryId} />
+      </Card>
+      <Card>
+        <AttachmentField
+          owner={getAttachmentOwner(entryId)}
+          canRemoveUploaded
+          label="Attachments"
+        />
       </Card>
     </ScrollPage>
   );

@@ -1,4 +1,5 @@
 import { DeleteButton } from '../../../components/DeleteButton';
+import { useDiscardAttachments } from '../../../hooks/useAttachments';
 import { useFieldCommands } from '../../../hooks/useFieldCommands';
 import type { ReportSource } from '../useReportSource';
 
@@ -10,11 +11,13 @@ interface Props {
 /** Deletes a draft. For a submitted report it discards only the unsaved changes. */
 export function DiscardReportButton({ source: { mode, reportId }, clearAutosave }: Props) {
   const { deleteReport } = useFieldCommands();
+  const discardAttachments = useDiscardAttachments();
 
   async function deleteDraft() {
     if (mode === 'draft') {
       await deleteReport(reportId);
     }
+    await discardAttachments(reportId);
     await clearAutosave();
   }
 

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { AttachmentField } from '../../../components/attachments/AttachmentField';
 import { AutosaveFailureGuard } from '../../../components/AutosaveFailureGuard';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { BarHeader } from '../../../components/ui/BarHeader';
@@ -9,6 +10,7 @@ import { FormTextField } from '../../../components/ui/FormTextField';
 import { ScrollPage } from '../../../components/ui/ScrollPage';
 import { useCachedRecord } from '../../../hooks/useRecords';
 import { EDITOR_LABELS } from '../editorLabels';
+import { getAttachmentOwner } from '../getAttachmentOwner';
 import { useReportForm } from '../useReportForm';
 import type { ReportSource } from '../useReportSource';
 import { DiscardReportButton } from './DiscardReportButton';
@@ -25,8 +27,8 @@ export const ReportForm = memo(function ReportForm({ source }: Props) {
   const task = useCachedRecord('task', source.taskId);
   const { form, autosave, saveAs } = useReportForm(source);
   const { control } = form;
-  const { isDirty, isSubmitting, submitCount } = form.formState;
-  const hasInput = isDirty || source.autosave !== undefined || mode === 'draft';
+  const { isSubmitting, submitCount } = form.formState;
+  const isSubmitted = report?.status === 'submitted';
   const subtitle = [report?.reference_number, task && `For ${task.reference_number ?? task.title}`];
 
   return (
@@ -38,12 +40,14 @@ export const ReportForm = memo(function ReportForm({ source }: Props) {
           title={EDITOR_LABELS[mode].title}
           subtitle={subtitle.filter(Boolean).join(' · ')}
         >
-          {hasInput && <DiscardReportButton source={source} clearAutosave={autosave.clear} />}
+          {(autosave.hasInput || mode === 'draft') && (
+            <DiscardReportButton source={source} clearAutosave={autosave.clear} />
+          )}
         </BarHeader>
       }
       footer={
         <ActionBar>
-          {report?.status !== 'submitted' && (
+          {!isSubmitted && (
             <Button
               variant="secondary"
               label="Save draft"
@@ -89,6 +93,13 @@ export const ReportForm = memo(function ReportForm({ source }: Props) {
           name="parts"
           label="Parts used"
           minLineCount={2}
+        />
+      </Card>
+      <Card>
+        <AttachmentField
+          owner={getAttachmentOwner(source.reportId)}
+          canRemoveUploaded={!isSubmitted}
+          label="Attachments"
         />
       </Card>
     </ScrollPage>

@@ -6,10 +6,11 @@ import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Inline } from '../../../components/ui/Inline';
+import { formatReading, isOutOfRange } from '../../../domain/readings';
 import { formatShortDate, getSiteDate } from '../../../domain/siteTime';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { spacing } from '../../../theme/metrics';
-import { isLatestWithinLimits, isWithinLimits } from '../readingChart';
+import { isLatestWithinLimits } from '../readingChart';
 import { ReadingPlot } from './ReadingPlot';
 
 const ANNOUNCED_POINT_COUNT = 5;
@@ -33,9 +34,9 @@ export function ReadingCard({ series, timezone }: Props) {
   const isAcceptable = isLatestWithinLimits(series);
   const formatDate = (point: ReadingPoint) =>
     formatShortDate(getSiteDate(point.recorded_at, timezone));
-  const formatValue = (point: ReadingPoint) => `${point.value} ${limits.unit}`;
+  const formatValue = (point: ReadingPoint) => formatReading(point.value, limits.unit);
   const describePoint = (point: ReadingPoint) =>
-    `${formatValue(point)} on ${formatDate(point)}${isWithinLimits(point.value, limits) ? '' : ', outside limits'}`;
+    `${formatValue(point)} on ${formatDate(point)}${isOutOfRange(point.value, limits) ? ', outside limits' : ''}`;
 
   return (
     <Card

@@ -18,6 +18,7 @@ import { FormSelectField } from '../../../components/ui/FormSelectField';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { ScrollPage } from '../../../components/ui/ScrollPage';
 import { useToast } from '../../../components/ui/useToast';
+import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { createId } from '../../../domain/createId';
 import { turbineSchema, type TurbineFormValues } from '../../../domain/turbines';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -80,6 +81,7 @@ export function TurbineForm({ turbine, defaultSiteId = '' }: Props) {
         </ActionBar>
       }
     >
+      {formState.isDirty && !formState.isSubmitting && <UnsavedChangesGuard />}
       {!isOnline && (
         <Banner
           tone="warning"

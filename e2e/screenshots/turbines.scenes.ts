@@ -1,0 +1,39 @@
+import { ACCOUNTS } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { findTurbine } from '../support/tasks';
+
+test('turbine detail', async ({ openPhone, server, capture }) => {
+  const phone = await openPhone(ACCOUNTS.technician);
+  await phone.navigate('TurbineDetail', { turbineId: (await findTurbine(server, 'T-07')).id });
+  await expect(phone.getByText('12 months')).toBeVisible();
+  await capture(phone, 'detail');
+  await capture(phone, 'detail-full', { fullHeight: true });
+  await phone.tap(/^Status: /);
+  await capture(phone, 'status');
+  await phone.tap('Dismiss');
+  await phone.tap('Add to T-07');
+  await capture(phone, 'add');
+  await phone.tap('Dismiss');
+  await phone.setOnline(false);
+  await capture(phone, 'detail-offline', { fullHeight: true });
+});
+
+test('turbine register', async ({ openPhone, capture }) => {
+  const phone = await openPhone(ACCOUNTS.supervisor);
+  await phone.navigate('Turbines');
+  await expect(phone.getControl(/^T-01/)).toBeVisible();
+  await capture(phone, 'list');
+  await phone.fill('Search turbines', 'Penmanshiel');
+  await capture(phone, 'no-matches');
+
+  await phone.tap('Add turbine');
+  await phone.fill('Tag', 't-07');
+  await phone.tap('Save turbine');
+  await expect(phone.getByText(/already/)).toBeVisible();
+  await capture(phone, 'editor');
+  await phone.fill('Tag', 'Penmanshiel Extension 01');
+  await phone.tap('Save turbine');
+  await phone.tap(/^Penmanshiel/);
+  await expect(phone.getByText('No history yet')).toBeVisible();
+  await capture(phone, 'detail-empty');
+});
