@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import path from 'node:path';
 
 import { expect } from '@playwright/test';
 import getPort from 'get-port';
@@ -11,7 +12,12 @@ import { createServerProxy, PREVIEW_BASE_PATH } from '../../dev/serverProxy';
 import { getDatabaseUrl, queryDatabase } from '../../scripts/postgres';
 import type { Session, User } from '../../src/api/generated';
 import { ApiClient } from './ApiClient';
-import { DEV_SERVER_BINARY, PREVIEW_BUILD_DIRECTORY, SERVER_DIRECTORY } from './paths';
+import {
+  DEV_SERVER_BINARY,
+  MEDIA_DIRECTORY,
+  PREVIEW_BUILD_DIRECTORY,
+  SERVER_DIRECTORY,
+} from './paths';
 import { readSeedState } from './seedState';
 
 const HOST = '127.0.0.1';
@@ -22,7 +28,7 @@ export interface ServerOptions {
   /** Defaults to the dev server. `buildGoPackage` builds another. */
   binaryPath?: string;
   args?: string[];
-  /** Added to DATABASE_URL and LISTEN_ADDRESS. */
+  /** Added to DATABASE_URL, LISTEN_ADDRESS and MEDIA_STORE. */
   env?: Record<string, string>;
 }
 
@@ -74,6 +80,7 @@ export class TestServer {
         ...process.env,
         DATABASE_URL: getDatabaseUrl(this.databaseName),
         LISTEN_ADDRESS: new URL(this.url).host,
+        MEDIA_STORE: path.join(MEDIA_DIRECTORY, this.databaseName),
         ...env,
       },
     });
