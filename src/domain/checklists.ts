@@ -2,6 +2,7 @@ import type {
   ChecklistItem,
   ChecklistSection,
   ChecklistTemplate,
+  Inspection,
   ItemResult,
 } from '../api/generated';
 
@@ -37,4 +38,12 @@ export function listLatestVersions(versions: readonly ChecklistTemplate[]): Chec
 /** Returns the versions that new work may use: the newest published one of each unarchived template. */
 export function listUsableTemplates(versions: readonly ChecklistTemplate[]): ChecklistTemplate[] {
   return listLatestVersions(versions.filter(version => version.published && !version.archived));
+}
+
+/** A task that was handed back has several drafts of one inspector, and the newest is current. */
+export function compareByUpdateDescending(
+  left: Pick<Inspection, 'updated_at'>,
+  right: Pick<Inspection, 'updated_at'>,
+): number {
+  return Date.parse(right.updated_at) - Date.parse(left.updated_at);
 }

@@ -1,5 +1,5 @@
 import type { Task } from '../api/generated';
-import { countChecklistItems, countResults } from '../domain/checklists';
+import { compareByUpdateDescending, countChecklistItems, countResults } from '../domain/checklists';
 import { useCurrentRecords } from './useRecords';
 import { useTemplate } from './useReferenceData';
 
@@ -19,7 +19,9 @@ export interface ChecklistProgress {
 export function useChecklistProgress(
   task: Pick<Task, 'id' | 'assignee_id' | 'template_version_id'>,
 ): ChecklistProgress | undefined {
-  const inspections = useCurrentRecords('inspection').filter(({ task_id }) => task_id === task.id);
+  const inspections = useCurrentRecords('inspection')
+    .filter(({ task_id }) => task_id === task.id)
+    .sort(compareByUpdateDescending);
   const inspection =
     inspections.find(
       ({ status, inspector_id }) => status === 'draft' && inspector_id === task.assignee_id,

@@ -4,13 +4,12 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
+import { createServerAddressSchema } from '../../domain/serverAddress';
 import { useSession, useSessionActions } from '../../hooks/useSession';
 import { useServices } from '../../services/ServicesContext';
 import { WelcomePage } from './components/WelcomePage';
 import type { SignInScreenProps } from './routes';
 import { useCredentialForm } from './useCredentialForm';
-
-const schema = z.object({ address: z.string().trim().min(1, 'Enter the server address') });
 
 export function ServerAddressScreen({
   route,
@@ -21,7 +20,7 @@ export function ServerAddressScreen({
   const { setServerUrl } = useSessionActions();
   const isChange = route.name === 'ServerChange';
   const { form, submitForm, isSubmitting, formError } = useCredentialForm({
-    schema,
+    schema: z.object({ address: createServerAddressSchema(buildConfig.isHttpAllowed) }),
     defaultValues: { address: serverUrl ?? buildConfig.suggestedServerUrl ?? '' },
     sendRequest: async ({ address }) => {
       await setServerUrl(address);

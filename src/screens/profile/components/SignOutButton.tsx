@@ -1,17 +1,16 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { describeError } from '../../../api/errorMessages';
+import { useErrorToast } from '../../../components/sync/useErrorToast';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { useToast } from '../../../components/ui/useToast';
 import { useSessionActions } from '../../../hooks/useSession';
 import { useUnsyncedCount } from '../../../hooks/useSyncStatus';
 
 export function SignOutButton() {
   const { signOut } = useSessionActions();
   const unsyncedCount = useUnsyncedCount();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -27,9 +26,7 @@ export function SignOutButton() {
         message="To sign in again you’ll need a connection, your password and your authenticator."
         confirmLabel={unsyncedCount > 0 ? 'Sign out anyway' : 'Sign out now'}
         destructive
-        onConfirm={() =>
-          signOut().catch((error: unknown) => showToast(describeError(error), { tone: 'danger' }))
-        }
+        onConfirm={() => signOut().catch(showError)}
         onClose={() => setIsConfirming(false)}
       >
         {unsyncedCount > 0 && (

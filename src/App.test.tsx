@@ -1,0 +1,214 @@
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from './App';
+import { HOUR_MS, MINUTE_MS } from './domain/siteTime';
+import { createTestUser, TEST_TURBINE_ID } from './testing/factories';
+import {
+  createTestSession,
+  startTestApp,
+  TEST_SERVER_URL,
+  type TestAppOptions,
+} from './testing/startTestApp';
+
+const SAFE_AREA_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+const ENROLMENT = {
+  secret: 'JBSWY3DPEHPK3PXP',
+  otpauth_url: 'otpauth://totp/Uptower?secret=JBSWY3DPEHPK3PXP',
+};
+
+async function renderApp(options?: TestAppOptions) {
+  const app = await startTestApp(options);
+  await renderAsync(
+    <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
+      <App services={app.services} />
+    </SafeAreaProvider>,
+  );
+  return app;
+}
+
+function pressControl(name: string, role = 'button') {
+  return fireEventAsync.press(screen.getByRole(role, { name }));
+}
+
+function fillField(label: string, text: string) {
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+async function openSignIn() {
+  const app = await renderApp({ isSignedIn: false });
+  app.server.respond('GET /healthz', { service: 'uptower' });
+  await fillField('Server address', TEST_SERVER_URL);
+  await pressControl('Continue');
+  return app;
+}
+
+async function submitCredentials() {
+  await fillField('Email', ' callum@example.com ');
+  await fillField('Password', 'correct horse');
+  await pressControl('Sign in');
+}
+
+async function openProfile(options?: TestAppOptions) {
+  const app = await renderApp(options);
+  await pressControl('More', 'tab');
+  await pressControl('Profile');
+  return app;
+}
+
+describe('signing in', () => {
+  it('does not contact an http server from a release build', async () => {
+    const { server } = await renderApp({ isSignedIn: false });
+
+    await fillField('Server address', 'http://uptower.test');
+    await pressControl('Continue');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/https address/);
+    expect(server.requests).toEqual([]);
+  });
+
+  it('reports wrong credentials', async () => {
+    const { server } = await openSignIn();
+    server.refuse('POST /auth/login', { status: 401, code: 'invalid_credentials' });
+
+    await submitCredentials();
+
+    expect(await screen.findByText('Email or password incorrect')).toBeOnTheScreen();
+  });
+
+  it('opens the enrolment link in the authenticator', async () => {
+    const { server, services } = await openSignIn();
+    server.respond('POST /auth/login', { token: 'grant', mfa_enrolled: false });
+    server.respond('POST /auth/2fa/enrol', ENROLMENT);
+    await submitCredentials();
+    await screen.findByText('JBSW Y3DP EHPK 3PXP');
+
+    await pressControl('Open in authenticator');
+
+    expect(services.systemLinks.openedUrls).toEqual([ENROLMENT.otpauth_url]);
+  });
+
+  it('submits a pasted code without a further tap', async () => {
+    const { server, services } = await openSignIn();
+    server.respond('POST /auth/login', { token: 'grant', mfa_enrolled: true });
+    server.respond(
+      'POST /auth/2fa/verify',
+      createTestSession(createTestUser(), services.clock.now()),
+    );
+    await submitCredentials();
+    await screen.findByText('Enter your code');
+
+    await fillField('6-digit code', '123 456');
+
+    expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+    expect(server.listRequests('POST /auth/2fa/verify')).toMatchObject([
+      { body: { code: '123456' } },
+    ]);
+  });
+
+  it('refers to the supervisor when the server sends no reset mail', async () => {
+    const { server } = await openSignIn();
+    server.respond('POST /auth/password-reset', { mail_enabled: false });
+    await fillField('Email', 'callum@example.com');
+
+    await pressControl('Forgot password?');
+    await pressControl('Send code');
+
+    expect(await screen.findByText(/Ask your supervisor for a reset code/)).toBeOnTheScreen();
+  });
+
+  it('leads from an invitation code to enrolment', async () => {
+    const { server } = await openSignIn();
+    server.respond('POST /auth/access-code', { token: 'grant', mfa_enrolled: false });
+    server.respond('POST /auth/2fa/enrol', ENROLMENT);
+
+    await pressControl('I have an invitation code');
+    await fillField('Invitation code', 'ABCD-EFGH-IJKL-MNOP');
+    await fillField('New password', 'three blades turning');
+    await pressControl('Set password');
+
+    expect(await screen.findByLabelText('Authenticator QR code')).toBeOnTheScreen();
+  });
+
+  it('explains an expired session', async () => {
+    const { services } = await renderApp({ isOnline: false });
+
+    await act(async () => services.clock.advanceBy(12 * HOUR_MS));
+
+    expect(await screen.findByText(/Your 12-hour session has ended/)).toBeOnTheScreen();
+  });
+});
+
+describe('biometric unlock', () => {
+  async function lockFromProfile() {
+    const { services } = await openProfile({ isOnline: false });
+    await pressControl('Biometric unlock', 'switch');
+    services.biometrics.promptResult = 'cancelled';
+    await act(async () => {
+      services.appLifecycle.setForeground(false);
+      services.clock.advanceBy(6 * MINUTE_MS);
+      services.appLifecycle.setForeground(true);
+    });
+    return services;
+  }
+
+  it('unmounts the data screens while locked', async () => {
+    await lockFromProfile();
+
+    expect(screen.getByText(/Still locked/)).toBeOnTheScreen();
+    expect(screen.queryByText(createTestUser().email, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('returns to the screen that was open', async () => {
+    const services = await lockFromProfile();
+    services.biometrics.promptResult = 'success';
+
+    await pressControl('Unlock');
+
+    expect(await screen.findByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+  });
+});
+
+describe('Profile', () => {
+  it('warns about unsynced work before signing out', async () => {
+    const { runtime } = await openProfile({ isOnline: false });
+    await act(() =>
+      runtime.sessions.getWorkspace().commands.setTurbineStatus(TEST_TURBINE_ID, 'stopped'),
+    );
+
+    await pressControl('Sign out');
+    expect(screen.getByText('1 item hasn’t synced')).toBeOnTheScreen();
+    await pressControl('Sign out anyway');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('shows a wrong current password at its field', async () => {
+    const { server } = await openProfile();
+    server.refuse('PUT /auth/password', {
+      status: 422,
+      errors: [{ field: 'current_password', code: 'incorrect' }],
+    });
+
+    await pressControl('Change password');
+    await fillField('Current password', 'wrong');
+    await fillField('New password', 'three blades turning');
+    await pressControl('Save password');
+
+    expect(await screen.findByHintText(/correct/)).toBe(screen.getByLabelText('Current password'));
+  });
+
+  it('signs out after a 2FA reset', async () => {
+    const { server } = await openProfile();
+    server.respond('POST /auth/2fa/reset');
+
+    await pressControl('Reset 2FA');
+    await fillField('Password', 'correct horse');
+    await fillField('6-digit code', '123456');
+    await pressControl('Reset and sign out');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});

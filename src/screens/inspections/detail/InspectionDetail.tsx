@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+import { ActionBar } from '../../../components/ui/ActionBar';
+import { BarHeader } from '../../../components/ui/BarHeader';
+import { Button } from '../../../components/ui/Button';
+import { ListPage } from '../../../components/ui/ListPage';
+import { SectionHeading } from '../../../components/ui/SectionHeading';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { InspectionProps } from '../components/InspectionLoader';
+import { useCanEditInspection } from '../useCanEditInspection';
+import { listDetailRows, type DetailRow } from './detailRows';
+import { FollowUps } from './FollowUps';
+import { InspectionSummary } from './InspectionSummary';
+import { ResultCard } from './ResultCard';
+import { useFollowUpTasks } from './useFollowUpTasks';
+
+/** The read-only view of an inspection. */
+export function InspectionDetail({ inspection, template }: InspectionProps) {
+  const navigation = useAppNavigation();
+  const canEdit = useCanEditInspection(inspection);
+  const followUpTasks = useFollowUpTasks(inspection);
+  const rows = useMemo(
+    () => listDetailRows(template.sections, inspection.results),
+    [template, inspection.results],
+  );
+
+  function renderRow({ item: row }: { item: DetailRow }) {
+    if (row.kind === 'heading') {
+      return <SectionHeading title={row.title} count={row.count} />;
+    }
+    return (
+      <ResultCard inspection={inspection} row={row}>
+        {row.kind === 'failure' && inspection.status === 'submitted' && (
+          <FollowUps
+            inspection={inspection}
+            itemKey={row.item.key}
+            tasks={followUpTasks.filter(task => task.source_item_key === row.item.key)}
+          />
+        )}
+      </ResultCard>
+    );
+  }
+
+  return (
+    <ListPage
+      header={<BarHeader title="Inspection" subtitle={inspection.reference_number} />}
+      footer={
+        canEdit && (
+          <ActionBar>
+            <Button
+              label="Continue checklist"
+              onPress={() => navigation.replace('InspectionRun', { inspectionId: inspection.id })}
+            />
+          </ActionBar>
+        )
+      }
+      data={rows}
+      keyExtractor={(row, index) =>
+        row.kind === 'heading' ? `heading:${index}` : `item:${row.item.key}`
+      }
+      getItemType={row => row.kind}
+      ListHeaderComponent={<InspectionSummary inspection={inspection} template={template} />}
+      renderItem={renderRow}
+    />
+  );
+}

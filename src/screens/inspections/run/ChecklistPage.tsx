@@ -1,0 +1,57 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useMemo, useRef } from 'react';
+import type { ChecklistItem, ChecklistSection } from '../../../api/generated';
+import { ListPage } from '../../../components/ui/ListPage';
+import { spacing } from '../../../theme/metrics';
+import { HandoverNotice } from './HandoverNotice';
+import { ItemCard } from './ItemCard';
+import { RunActions } from './RunActions';
+import { RunHeader } from './RunHeader';
+import { SectionProgress } from './SectionProgress';
+import type { RunProps } from './useRunValue';
+
+type Row = ChecklistSection | ChecklistItem;
+
+/** An animated scroll would render every row on the way. */
+const MAX_ANIMATED_ROW_COUNT = 8;
+
+function isItem(row: Row): row is ChecklistItem {
+  return 'key' in row;
+}
+
+export const ChecklistPage = memo(function ChecklistPage({ store }: RunProps) {
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const rows = useMemo(
+    () => store.template.sections.flatMap((section): Row[] => [section, ...section.items]),
+    [store],
+  );
+
+  function scrollToRow(row: Row) {
+    const list = listRef.current;
+    const index = rows.indexOf(row);
+    void list?.scrollToIndex({
+      index,
+      viewOffset: -spacing.sm,
+      animated: Math.abs(index - list.getFirstVisibleIndex()) <= MAX_ANIMATED_ROW_COUNT,
+    });
+  }
+
+  return (
+    <ListPage
+      listRef={listRef}
+      header={<RunHeader store={store} onSelectSection={scrollToRow} />}
+      footer={<RunActions store={store} onRevealItem={scrollToRow} />}
+      data={rows}
+      keyExtractor={(row, index) => (isItem(row) ? `item:${row.key}` : `section:${index}`)}
+      getItemType={row => (isItem(row) ? 'item' : 'section')}
+      ListHeaderComponent={<HandoverNotice inspection={store.inspection} />}
+      renderItem={({ item: row }) =>
+        isItem(row) ? (
+          <ItemCard store={store} item={row} />
+        ) : (
+          <SectionProgress store={store} section={row} />
+        )
+      }
+    />
+  );
+});
