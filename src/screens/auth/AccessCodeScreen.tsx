@@ -7,7 +7,7 @@ import { useSessionActions } from '../../hooks/useSession';
 import { CredentialFormPage } from './components/CredentialFormPage';
 import { newPasswordInputProps } from './components/inputProps';
 import type { SignInScreenProps } from './routes';
-import { useCredentialForm } from './useCredentialForm';
+import { useRequestForm } from '../../hooks/useRequestForm';
 
 const schema = z.object({
   code: z.string().trim().min(1, 'Enter the code'),
@@ -24,7 +24,7 @@ export function AccessCodeScreen({ route }: SignInScreenProps<'AccessCode'>) {
   const { purpose, recipient } = route.params;
   const { title, codeLabel } = TEXTS_BY_PURPOSE[purpose];
   const { redeemAccessCode } = useSessionActions();
-  const { form, submitForm, isSubmitting, formError } = useCredentialForm({
+  const { form, submitForm, isSubmitting, formError } = useRequestForm({
     schema,
     defaultValues: { code: '', new_password: '' },
     sendRequest: values => redeemAccessCode(values.code, values.new_password),

@@ -7,7 +7,7 @@ import { emailSchema } from '../../domain/credentialSchemas';
 import { CredentialFormPage } from './components/CredentialFormPage';
 import { emailInputProps } from './components/inputProps';
 import type { SignInScreenProps } from './routes';
-import { useCredentialForm } from './useCredentialForm';
+import { useRequestForm } from '../../hooks/useRequestForm';
 
 const schema = z.object({ email: emailSchema });
 
@@ -18,7 +18,7 @@ export function PasswordResetScreen({ route, navigation }: SignInScreenProps<'Pa
     navigation.navigate('AccessCode', { purpose: 'password_reset', recipient });
   }
 
-  const { form, submitForm, isSubmitting, formError } = useCredentialForm({
+  const { form, submitForm, isSubmitting, formError } = useRequestForm({
     schema,
     defaultValues: { email: route.params.email },
     sendRequest: async passwordResetInput => {

@@ -9,7 +9,7 @@ import { useSession, useSessionActions } from '../../hooks/useSession';
 import { useServices } from '../../services/ServicesContext';
 import { WelcomePage } from './components/WelcomePage';
 import type { SignInScreenProps } from './routes';
-import { useCredentialForm } from './useCredentialForm';
+import { useRequestForm } from '../../hooks/useRequestForm';
 
 export function ServerAddressScreen({
   route,
@@ -19,7 +19,7 @@ export function ServerAddressScreen({
   const { serverUrl } = useSession();
   const { setServerUrl } = useSessionActions();
   const isChange = route.name === 'ServerChange';
-  const { form, submitForm, isSubmitting, formError } = useCredentialForm({
+  const { form, submitForm, isSubmitting, formError } = useRequestForm({
     schema: z.object({ address: createServerAddressSchema(buildConfig.isHttpAllowed) }),
     defaultValues: { address: serverUrl ?? buildConfig.suggestedServerUrl ?? '' },
     sendRequest: async ({ address }) => {

@@ -13,7 +13,7 @@ import { spacing } from '../../theme/metrics';
 import { emailInputProps, passwordInputProps } from './components/inputProps';
 import { WelcomePage } from './components/WelcomePage';
 import type { SignInScreenProps } from './routes';
-import { useCredentialForm } from './useCredentialForm';
+import { useRequestForm } from '../../hooks/useRequestForm';
 
 const schema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -28,7 +28,7 @@ const SESSION_END_MESSAGES = {
 export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
   const { serverUrl, previousEmail, endReason, isReauthenticating } = useSession();
   const { signIn, cancelSignIn } = useSessionActions();
-  const { form, submitForm, isSubmitting, formError } = useCredentialForm({
+  const { form, submitForm, isSubmitting, formError } = useRequestForm({
     schema,
     defaultValues: { email: previousEmail ?? '', password: '' },
     sendRequest: ({ email, password }) => signIn(email, password),

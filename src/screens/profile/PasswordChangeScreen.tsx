@@ -7,14 +7,14 @@ import { newPasswordSchema, passwordSchema } from '../../domain/credentialSchema
 import type { ScreenProps } from '../../navigation/routes';
 import { CredentialFormPage } from '../auth/components/CredentialFormPage';
 import { newPasswordInputProps, passwordInputProps } from '../auth/components/inputProps';
-import { useCredentialForm } from '../auth/useCredentialForm';
+import { useRequestForm } from '../../hooks/useRequestForm';
 
 const schema = z.object({ current_password: passwordSchema, new_password: newPasswordSchema });
 
 export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange'>) {
   const [changePassword] = useChangePasswordMutation();
   const showToast = useToast();
-  const { form, submitForm, isSubmitting, formError } = useCredentialForm({
+  const { form, submitForm, isSubmitting, formError } = useRequestForm({
     schema,
     defaultValues: { current_password: '', new_password: '' },
     sendRequest: async passwordChangeInput => {

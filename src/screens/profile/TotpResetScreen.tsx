@@ -8,7 +8,7 @@ import { useSessionActions } from '../../hooks/useSession';
 import { CredentialFormPage } from '../auth/components/CredentialFormPage';
 import { passwordInputProps } from '../auth/components/inputProps';
 import { TotpCodeField } from '../auth/components/TotpCodeField';
-import { useCredentialForm } from '../auth/useCredentialForm';
+import { useRequestForm } from '../../hooks/useRequestForm';
 
 const schema = z.object({ password: passwordSchema, code: totpCodeSchema });
 
@@ -16,7 +16,7 @@ export function TotpResetScreen() {
   const [resetOwnTotp] = useResetOwnTotpMutation();
   const { signOut } = useSessionActions();
   const showToast = useToast();
-  const { form, submitForm, isSubmitting, formError } = useCredentialForm({
+  const { form, submitForm, isSubmitting, formError } = useRequestForm({
     schema,
     defaultValues: { password: '', code: '' },
     sendRequest: async totpResetInput => {

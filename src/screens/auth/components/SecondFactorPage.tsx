@@ -8,7 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { ScrollPage } from '../../../components/ui/ScrollPage';
 import { totpCodeSchema } from '../../../domain/credentialSchemas';
 import { useSessionActions } from '../../../hooks/useSession';
-import { useCredentialForm } from '../useCredentialForm';
+import { useRequestForm } from '../../../hooks/useRequestForm';
 import { TotpCodeField } from './TotpCodeField';
 
 const schema = z.object({ code: totpCodeSchema });
@@ -24,7 +24,7 @@ interface Props {
 /** The code form that enrolment and sign-in share. Going back abandons the sign-in. */
 export function SecondFactorPage({ title, subtitle, autoFocus, children }: Props) {
   const { verifyTotp, cancelSignIn } = useSessionActions();
-  const { form, submitForm, isSubmitting, formError } = useCredentialForm({
+  const { form, submitForm, isSubmitting, formError } = useRequestForm({
     schema,
     defaultValues: { code: '' },
     sendRequest: ({ code }): Promise<unknown> =>

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { describeError, describeFieldErrors } from '../../api/errorMessages';
+import { describeError, describeFieldErrors } from '../api/errorMessages';
 
 interface Options<Values extends FieldValues> {
   /** Its keys are the request's field names, so that the server's field errors find their input. */
@@ -11,7 +11,7 @@ interface Options<Values extends FieldValues> {
 }
 
 /** A form that sends one request. A refusal shows at its field, or else in `formError`. */
-export function useCredentialForm<Values extends FieldValues>({
+export function useRequestForm<Values extends FieldValues>({
   schema,
   defaultValues,
   sendRequest,
