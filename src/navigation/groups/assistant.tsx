@@ -1,3 +1,8 @@
+import { AssistantScreen } from '../../screens/assistant/AssistantScreen';
 import { RootStack } from '../RootStack';
 
-export const assistantScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const assistantScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Assistant" component={AssistantScreen} />
+  </RootStack.Group>
+);

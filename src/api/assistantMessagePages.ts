@@ -1,0 +1,20 @@
+import { api, type AssistantMessageList, type ListAssistantMessagesApiArg } from './generated';
+
+/** Even, so that a page never separates an answer from its question. */
+const PAGE_SIZE = 20;
+
+const assistantMessagePagesApi = api.injectEndpoints({
+  endpoints: build => ({
+    assistantMessagePages: build.infiniteQuery<AssistantMessageList, Pick<ListAssistantMessagesApiArg, 'turbineId'>, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.next_cursor },
+      query: ({ queryArg, pageParam }) => ({
+        url: '/assistant/messages',
+        params: { turbine_id: queryArg.turbineId, limit: PAGE_SIZE, cursor: pageParam ?? undefined },
+      }),
+      // Each question reloads the conversation, which also shows an answer whose response was lost.
+      providesTags: ['assistant'],
+    }),
+  }),
+});
+
+export const { useAssistantMessagePagesInfiniteQuery } = assistantMessagePagesApi;
