@@ -5,11 +5,19 @@ const PAGE_SIZE = 20;
 
 const assistantMessagePagesApi = api.injectEndpoints({
   endpoints: build => ({
-    assistantMessagePages: build.infiniteQuery<AssistantMessageList, Pick<ListAssistantMessagesApiArg, 'turbineId'>, string | null>({
+    assistantMessagePages: build.infiniteQuery<
+      AssistantMessageList,
+      Pick<ListAssistantMessagesApiArg, 'turbineId'>,
+      string | null
+    >({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.next_cursor },
       query: ({ queryArg, pageParam }) => ({
         url: '/assistant/messages',
-        params: { turbine_id: queryArg.turbineId, limit: PAGE_SIZE, cursor: pageParam ?? undefined },
+        params: {
+          turbine_id: queryArg.turbineId,
+          limit: PAGE_SIZE,
+          cursor: pageParam ?? undefined,
+        },
       }),
       // Each question reloads the conversation, which also shows an answer whose response was lost.
       providesTags: ['assistant'],

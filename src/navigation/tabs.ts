@@ -4,8 +4,10 @@ import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ComponentType } from 'react';
 import type { Role } from '../api/generated';
+import { AssistantTabScreen } from '../screens/assistant/AssistantTabScreen';
 import { DayLogTabScreen } from '../screens/dayLog/DayLogTabScreen';
 import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
@@ -39,6 +41,7 @@ const TABS: TabDefinition[] = [
     role: 'supervisor',
   },
   { name: 'HistoryTab', label: 'History', icon: History, component: HistoryScreen },
+  { name: 'AssistantTab', label: 'Assistant', icon: Sparkles, component: AssistantTabScreen },
   { name: 'MoreTab', label: 'More', icon: LayoutGrid, component: MoreScreen },
 ];
 

@@ -40,12 +40,19 @@ export function parseAnswer(text: string): { heading?: string; paragraphs: Answe
 export function listSuggestedQuestions(hasTurbine: boolean, latestExchange?: Exchange): string[] {
   const errorCode = latestExchange?.answer.citations[0]?.error_codes[0];
   const questions = hasTurbine
-    ? [errorCode && `What fixed ${errorCode} elsewhere?`, 'What keeps failing here?', 'Open findings', 'When was it last inspected?']
+    ? [
+        errorCode && `What fixed ${errorCode} elsewhere?`,
+        'What keeps failing here?',
+        'Open findings',
+        'When was it last inspected?',
+      ]
     : [
         errorCode && `What fixed ${errorCode}?`,
         'Top faults on all turbines',
         'Open findings on all turbines',
         'Which turbines fail most?',
       ];
-  return questions.flatMap(question => (question && question !== latestExchange?.question ? [question] : []));
+  return questions.flatMap(question =>
+    question && question !== latestExchange?.question ? [question] : [],
+  );
 }

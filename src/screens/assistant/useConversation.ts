@@ -20,7 +20,9 @@ export function useConversation(turbineId: string | undefined) {
   async function askQuestion(question: string) {
     setOpenQuestion({ question });
     try {
-      const answer = await askAssistant({ assistantQuestion: { question, turbine_id: turbineId } }).unwrap();
+      const answer = await askAssistant({
+        assistantQuestion: { question, turbine_id: turbineId },
+      }).unwrap();
       setNewExchanges(exchanges => [...exchanges, { question, answer }]);
       setOpenQuestion(undefined);
     } catch (error) {
@@ -31,7 +33,9 @@ export function useConversation(turbineId: string | undefined) {
   // A new answer shows at once, and stays if reloading the conversation fails.
   const storedExchanges = pairMessages(query.data?.pages.flatMap(page => page.items) ?? []);
   const storedIds = new Set(storedExchanges.map(({ answer }) => answer.id));
-  const lastStoredIndex = newExchanges.map(({ answer }) => storedIds.has(answer.id)).lastIndexOf(true);
+  const lastStoredIndex = newExchanges
+    .map(({ answer }) => storedIds.has(answer.id))
+    .lastIndexOf(true);
   const exchanges = [...storedExchanges, ...newExchanges.slice(lastStoredIndex + 1)];
 
   return { query, exchanges, openQuestion, askQuestion };

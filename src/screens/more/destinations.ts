@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Hash from 'lucide-react-native/icons/hash';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wind from 'lucide-react-native/icons/wind';
@@ -46,6 +47,7 @@ const MANAGEMENT_DESTINATIONS: Destination[] = [
     subtitle: 'Checklists and their versions',
     icon: ClipboardList,
   },
+  { route: 'ErrorCodes', title: 'Error codes', subtitle: 'What each code means', icon: Hash },
 ];
 
 export function listDestinationSections(role: Role): DestinationSection[] {

@@ -20,7 +20,9 @@ interface Props {
 /** Memoised, because each keystroke in the input renders the conversation. */
 export const AnswerCard = memo(function AnswerCard({ answer }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const citations = isExpanded ? answer.citations : answer.citations.slice(0, COLLAPSED_CITATION_COUNT);
+  const citations = isExpanded
+    ? answer.citations
+    : answer.citations.slice(0, COLLAPSED_CITATION_COUNT);
   const hiddenCount = answer.citations.length - citations.length;
 
   return (
@@ -32,7 +34,11 @@ export const AnswerCard = memo(function AnswerCard({ answer }: Props) {
             <CitationRow key={citation.id} citation={citation} />
           ))}
           {hiddenCount > 0 && (
-            <TextLink label={formatCount(hiddenCount, 'more record', 'more records')} onPress={() => setIsExpanded(true)} style={styles.expander} />
+            <TextLink
+              label={formatCount(hiddenCount, 'more record', 'more records')}
+              onPress={() => setIsExpanded(true)}
+              style={styles.expander}
+            />
           )}
         </View>
       )}

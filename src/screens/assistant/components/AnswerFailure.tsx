@@ -20,13 +20,18 @@ export function AnswerFailure({ error, timezone, onRetry }: Props) {
   const retryAction = { label: 'Try again', onPress: onRetry };
 
   if (!problem?.retry_at) {
-    const message = problem?.code === 'assistant_unavailable' ? 'The assistant is busy or unavailable.' : describeError(error);
+    const message =
+      problem?.code === 'assistant_unavailable'
+        ? 'The assistant is busy or unavailable.'
+        : describeError(error);
     return <Banner tone="danger" title="No answer yet" message={message} action={retryAction} />;
   }
 
   // Rounded up, so that the limit has lifted at the minute that is shown.
   const retryAtMs = Math.ceil(toMilliseconds(problem.retry_at) / MINUTE_MS) * MINUTE_MS;
-  const retryTime = [getSiteTime(retryAtMs, timezone), describeTimezone(timezone, retryAtMs)].filter(Boolean).join(' ');
+  const retryTime = [getSiteTime(retryAtMs, timezone), describeTimezone(timezone, retryAtMs)]
+    .filter(Boolean)
+    .join(' ');
   const hasLifted = nowMs >= retryAtMs;
   return (
     <Banner

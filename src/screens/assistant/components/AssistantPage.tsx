@@ -14,7 +14,11 @@ interface Props {
 }
 
 /** Chooses the conversation: each turbine has its own, and one more covers all turbines. */
-export function AssistantPage({ headerComponent: Header, initialTurbineId, initialText = '' }: Props) {
+export function AssistantPage({
+  headerComponent: Header,
+  initialTurbineId,
+  initialText = '',
+}: Props) {
   const [turbineId, setTurbineId] = useState(initialTurbineId);
   const [text, setText] = useState(initialText);
   const turbine = useCachedRecord('turbine', turbineId);
@@ -25,7 +29,14 @@ export function AssistantPage({ headerComponent: Header, initialTurbineId, initi
       header={
         <Header title="Assistant">
           <View style={styles.scope}>
-            <FilterChip label="Turbine" clearLabel="All turbines" options={options} value={turbine?.id} valueText={turbine?.tag ?? 'All turbines'} onChange={setTurbineId} />
+            <FilterChip
+              label="Turbine"
+              clearLabel="All turbines"
+              options={options}
+              value={turbine?.id}
+              valueText={turbine?.tag ?? 'All turbines'}
+              onChange={setTurbineId}
+            />
           </View>
         </Header>
       }

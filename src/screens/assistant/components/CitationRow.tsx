@@ -19,8 +19,16 @@ export function CitationRow({ citation }: Props) {
   const description = citation.type === 'report' ? citation.summary : citation.title;
 
   return (
-    <Touchable aria-label={`${citation.reference_number}, ${description}`} onPress={() => openRecord(citation)} style={styles.row}>
-      <Icon icon={historyTypeAppearances[citation.type].icon} color="primary" size={sizes.iconMedium} />
+    <Touchable
+      aria-label={`${citation.reference_number}, ${description}`}
+      onPress={() => openRecord(citation)}
+      style={styles.row}
+    >
+      <Icon
+        icon={historyTypeAppearances[citation.type].icon}
+        color="primary"
+        size={sizes.iconMedium}
+      />
       <AppText variant="label" color="primary">
         {citation.reference_number}
       </AppText>

@@ -44,7 +44,12 @@ export function Conversation({ turbine, text, onChangeText }: Props) {
 
   return (
     <>
-      <ExchangeList rows={rows} header={<ConversationStart query={query} isEmpty={rows.length === 0} turbineTag={turbine?.tag} />} />
+      <ExchangeList
+        rows={rows}
+        header={
+          <ConversationStart query={query} isEmpty={rows.length === 0} turbineTag={turbine?.tag} />
+        }
+      />
       <QuestionInput
         text={text}
         placeholder={turbine ? `Ask about ${turbine.tag}` : 'Ask about a fault or code'}

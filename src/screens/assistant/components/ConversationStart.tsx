@@ -23,17 +23,31 @@ export function ConversationStart({ query, isEmpty, turbineTag }: Props) {
 
   if (!isEmpty) {
     return query.hasNextPage && isOnline ? (
-      <Button compact variant="text" label="Show earlier questions" loading={query.isFetchingNextPage} onPress={() => query.fetchNextPage().unwrap().catch(showError)} />
+      <Button
+        compact
+        variant="text"
+        label="Show earlier questions"
+        loading={query.isFetchingNextPage}
+        onPress={() => query.fetchNextPage().unwrap().catch(showError)}
+      />
     ) : null;
   }
   if (!isOnline) {
-    return <OfflineState message="History and the past fixes for your tasks are still on this phone." />;
+    return (
+      <OfflineState message="History and the past fixes for your tasks are still on this phone." />
+    );
   }
   if (query.isFetching && !query.data) {
     return <AnswerSkeleton />;
   }
   if (query.error) {
-    return <ErrorState title="Couldn’t load the conversation" message={describeError(query.error)} onRetry={query.refetch} />;
+    return (
+      <ErrorState
+        title="Couldn’t load the conversation"
+        message={describeError(query.error)}
+        onRetry={query.refetch}
+      />
+    );
   }
   return (
     <EmptyState

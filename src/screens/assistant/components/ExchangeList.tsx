@@ -30,10 +30,18 @@ export function ExchangeList({ rows, header }: Props) {
   }
 
   return (
-    <ScrollView ref={scrollRef} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      ref={scrollRef}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+    >
       {header}
       {rows.map(({ key, question, response }) => (
-        <View key={key} style={styles.exchange} onLayout={event => revealLatestRow(key, event.nativeEvent.layout.y)}>
+        <View
+          key={key}
+          style={styles.exchange}
+          onLayout={event => revealLatestRow(key, event.nativeEvent.layout.y)}
+        >
           <View style={styles.question}>
             <AppText selectable color="onSolid">
               {question}
@@ -47,7 +55,13 @@ export function ExchangeList({ rows, header }: Props) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { flexGrow: 1, gap: spacing.xl, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: {
+    flexGrow: 1,
+    gap: spacing.xl,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
   exchange: { gap: spacing.md },
   question: {
     alignSelf: 'flex-end',

@@ -24,7 +24,14 @@ interface Props {
   onSend: (question: string) => void;
 }
 
-export function QuestionInput({ text, placeholder, suggestions, isWaiting, onChangeText, onSend }: Props) {
+export function QuestionInput({
+  text,
+  placeholder,
+  suggestions,
+  isWaiting,
+  onChangeText,
+  onSend,
+}: Props) {
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = useBottomInset();
@@ -43,7 +50,12 @@ export function QuestionInput({ text, placeholder, suggestions, isWaiting, onCha
         // The key returns the row to its start when the first suggestion changes.
         <ChipRow key={suggestions[0]}>
           {suggestions.map(suggestion => (
-            <Chip key={suggestion} label={suggestion} disabled={isWaiting} onPress={() => onSend(suggestion)} />
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              disabled={isWaiting}
+              onPress={() => onSend(suggestion)}
+            />
           ))}
         </ChipRow>
       ) : (
@@ -65,7 +77,13 @@ export function QuestionInput({ text, placeholder, suggestions, isWaiting, onCha
             onSubmitEditing={sendText}
           />
         </View>
-        <IconButton variant="primary" icon={ArrowUp} label="Send question" disabled={!canSend} onPress={sendText} />
+        <IconButton
+          variant="primary"
+          icon={ArrowUp}
+          label="Send question"
+          disabled={!canSend}
+          onPress={sendText}
+        />
       </View>
     </View>
   );
@@ -73,7 +91,12 @@ export function QuestionInput({ text, placeholder, suggestions, isWaiting, onCha
 
 const styles = StyleSheet.create({
   offlineNotice: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  inputRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  inputRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
   field: { flex: 1 },
   disabledField: { opacity: opacities.disabled },
 });
