@@ -8,6 +8,7 @@ import type { RecordCache } from './cache/RecordCache';
 import type { Outbox } from './outbox/Outbox';
 import { OutboxSender } from './outbox/OutboxSender';
 import type { ChangePuller } from './pull/ChangePuller';
+import type { PastFixPuller } from './pull/PastFixPuller';
 import { SerialQueue } from './SerialQueue';
 import type { AppContext } from './SyncContext';
 import type { UploadQueue } from './uploads/UploadQueue';
@@ -37,6 +38,7 @@ export class SyncEngine {
     cache: RecordCache,
     private readonly puller: ChangePuller,
     private readonly uploads: UploadQueue,
+    private readonly pastFixes: PastFixPuller,
   ) {
     this.signals = new SignalConnection(context.services);
     this.sender = new OutboxSender(context, outbox, cache, {
@@ -123,6 +125,7 @@ export class SyncEngine {
       await this.pushOutbox(signal);
       this.uploads.process();
       await this.pullChanges(signal);
+      await this.pastFixes.pullForTasks(signal);
     } catch (error) {
       this.context.store.dispatch(syncFailed(toApiError(error)));
     }

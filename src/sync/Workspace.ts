@@ -10,6 +10,7 @@ import { getCorrectedTime } from './correctedClock';
 import { Outbox } from './outbox/Outbox';
 import { ChangePuller } from './pull/ChangePuller';
 import { fetchRecord, isFetchable } from './pull/fetchRecord';
+import { PastFixPuller } from './pull/PastFixPuller';
 import { logFailure } from './logFailure';
 import { AutosaveStore } from './storage/AutosaveStore';
 import {
@@ -39,6 +40,7 @@ export class Workspace {
   readonly autosaves: AutosaveStore;
   readonly cache: RecordCache;
   readonly uploads: UploadQueue;
+  readonly pastFixes: PastFixPuller;
   readonly engine: SyncEngine;
   readonly commands = createFieldCommands(plan => this.executePlan(plan));
 
@@ -64,7 +66,15 @@ export class Workspace {
     this.cache = new RecordCache(appContext, { current: cache, history });
     this.puller = new ChangePuller(appContext, cache, this.cache);
     this.uploads = new UploadQueue(this.context);
-    this.engine = new SyncEngine(appContext, this.outbox, this.cache, this.puller, this.uploads);
+    this.pastFixes = new PastFixPuller(appContext, this.cache);
+    this.engine = new SyncEngine(
+      appContext,
+      this.outbox,
+      this.cache,
+      this.puller,
+      this.uploads,
+      this.pastFixes,
+    );
   }
 
   /** Loads what the first screen needs. Its cost does not depend on the size of the history. */

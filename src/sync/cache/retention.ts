@@ -78,10 +78,18 @@ export function listExpiredEntries(
   const neededIds = new Set(
     [...openRecords.flatMap(listLinks), ...listOutboxRecordKeys(outboxItems)].map(key => key.id),
   );
+  const openTaskCodes = new Set(
+    entries.flatMap(entry =>
+      entry.type === 'task' && isOpen(entry) ? entry.record.error_codes : [],
+    ),
+  );
+  const isPastFix = ({ type, record }: CacheEntry) =>
+    type === 'report' && record.error_codes.some(code => openTaskCodes.has(code));
   return entries.filter(
     entry =>
       getAgeMs(entry, nowMs) > MAX_CACHED_AGE_MS &&
       !(entry.type === 'report' && isAwaitingUser(entry)) &&
+      !isPastFix(entry) &&
       !neededIds.has(entry.record.id) &&
       !listLinks(entry.record).some(link => openIds.has(link.id)),
   );

@@ -1,8 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { describeError, describeFieldErrors } from '../../../api/errorMessages';
 import {
   useCreateErrorCodeDefinitionMutation,
   useDeleteErrorCodeDefinitionMutation,
@@ -23,6 +20,7 @@ import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { createId } from '../../../domain/createId';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRefresh } from '../../../hooks/useRefresh';
+import { useRequestForm } from '../../../hooks/useRequestForm';
 import { useIsOnline } from '../../../hooks/useSyncStatus';
 import { definitionSchema, type DefinitionFormValues } from '../catalogue';
 
@@ -41,35 +39,26 @@ export function DefinitionForm({ model, definition }: Props) {
   const [updateDefinition] = useUpdateErrorCodeDefinitionMutation();
   const [deleteDefinition, deletion] = useDeleteErrorCodeDefinitionMutation();
   const [id] = useState(() => definition?.id ?? createId());
-  const { control, formState, handleSubmit, setError, setFocus } = useForm<DefinitionFormValues>({
-    defaultValues: definition ?? { code: '', description: '' },
-    resolver: zodResolver(definitionSchema),
+  const { form, submitForm, isSubmitting, formError } = useRequestForm({
+    schema: definitionSchema,
+    defaultValues: { code: definition?.code ?? '', description: definition?.description ?? '' },
+    sendRequest: saveDefinition,
   });
-  const { isDirty, isSubmitting, submitCount } = formState;
+  const { control, formState, setFocus } = form;
 
-  const saveDefinition = handleSubmit(async values => {
-    try {
-      await (
-        definition
-          ? updateDefinition({ id, errorCodeFields: { ...values, model } })
-          : createDefinition({ errorCodeDefinition: { ...values, model, id } })
-      ).unwrap();
-      await refresh();
-      showToast(`${values.code} saved`);
-      navigation.goBack();
-    } catch (error) {
-      // The form has checked the code's format, so the server refuses only a duplicate.
-      if (describeFieldErrors(error).code) {
-        setError('code', { message: `${model} already has this code` });
-      } else {
-        showToast(describeError(error), { tone: 'danger' });
-      }
-    }
-  });
+  async function saveDefinition(values: DefinitionFormValues) {
+    const request = definition
+      ? updateDefinition({ id, errorCodeFields: { ...values, model } })
+      : createDefinition({ errorCodeDefinition: { ...values, model, id } });
+    await request.unwrap();
+    await refresh();
+    showToast(`${values.code} saved`);
+    navigation.goBack();
+  }
 
   return (
     <ScrollPage
-      submitCount={submitCount}
+      submitCount={formState.submitCount}
       header={
         <BarHeader leading="close" title={definition ? 'Edit code' : 'New code'} subtitle={model}>
           {definition && (
@@ -85,13 +74,14 @@ export function DefinitionForm({ model, definition }: Props) {
       }
       footer={
         <ActionBar>
-          <Button label="Save code" loading={isSubmitting} onPress={saveDefinition} />
+          <Button label="Save code" loading={isSubmitting} onPress={submitForm} />
         </ActionBar>
       }
     >
       {!isOnline && (
         <Banner tone="warning" icon={CloudOff} message="Changing a code needs a connection." />
       )}
+      {formError && <Banner tone="danger" message={formError} />}
       <Card>
         <FormTextField
           {...ERROR_CODE_INPUT_PROPS}
@@ -105,7 +95,7 @@ export function DefinitionForm({ model, definition }: Props) {
         />
         <FormTextField multiline control={control} name="description" label="Meaning" />
       </Card>
-      <UnsavedChangesGuard isActive={isDirty && !isSubmitting && !deletion.isSuccess} />
+      {formState.isDirty && !isSubmitting && !deletion.isSuccess && <UnsavedChangesGuard />}
     </ScrollPage>
   );
 }
