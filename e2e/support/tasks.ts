@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { DevAccount } from '../../dev/accounts';
 import type { Task, TaskCreate, TaskStatus, Turbine } from '../../src/api/generated';
-import { getSiteDate } from '../../src/domain/siteTime';
+import { addDays, getSiteDate } from '../../src/domain/siteTime';
 import { ACCOUNTS } from './accounts';
 import type { TestServer } from './TestServer';
 
@@ -57,4 +57,33 @@ export async function transitionTask(
 
 export function getTask(server: TestServer, id: string): Promise<Task> {
   return server.getClient(ACCOUNTS.supervisor).call('getTask', { id });
+}
+
+/** For empty states. Call it before opening a phone, because it sends no change to one. */
+export async function deleteAllTasks(server: TestServer): Promise<void> {
+  await server.query('TRUNCATE tasks CASCADE');
+}
+
+/** An overdue urgent task with the longest content that a site would use. */
+export async function createLongTask(server: TestServer): Promise<Task> {
+  const turbine = await server.getClient(ACCOUNTS.supervisor).call('createTurbine', {
+    turbineCreate: {
+      id: randomUUID(),
+      site_id: (await findTurbine(server, 'T-04')).site_id,
+      tag: 'Penmanshiel 01',
+      model: 'Senvion MM82 Evolution 2050 kW',
+      serial: '1000082-93420-NB',
+      status: 'maintenance',
+    },
+  });
+  return createTask(server, {
+    turbine_id: turbine.id,
+    title:
+      'Investigate intermittent generator bearing overtemperature after the lubrication system retrofit',
+    description:
+      'The drive-end bearing passed 95 °C four times this week, always above 1.8 MW.\n\nTake the endoscope, two grease cartridges and the spare PT100. Call the control room before the restart.',
+    priority: 'urgent',
+    due_date: addDays(getSiteDate(Date.now(), SITE_TIMEZONE), -12),
+    error_codes: ['100070', 'GEN_BEARING_TEMP_HI2'],
+  });
 }

@@ -14,6 +14,11 @@ export function getStatusStartTime(task: TimedTask): Instant {
   return task.events.at(-1)?.at ?? task.created_at;
 }
 
+/** Returns the reason given for the current status. `status_reason` omits that of a pause. */
+export function getStatusNote(task: TimedTask): string | undefined {
+  return task.events.at(-1)?.note;
+}
+
 /** Sums the intervals that `task` has spent in progress, so pauses do not count. */
 export function calculateWorkDurationMs(task: TimedTask, nowMs: number): number {
   return task.events.reduce((totalMs, event, index) => {

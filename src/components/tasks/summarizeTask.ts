@@ -11,6 +11,7 @@ import {
 import {
   calculateStatusDurationMs,
   calculateWorkDurationMs,
+  getStatusNote,
   getStatusStartTime,
   isAcceptanceOverdue,
   isOverdue,
@@ -62,13 +63,13 @@ function summarizeStatus(task: LocalTask, context: SummaryContext): TaskSummary 
       return { badges, detail: formatDuration(calculateWorkDurationMs(task, nowMs)) };
     case 'paused':
       return {
-        badges: task.status_reason?.startsWith(WEATHER_HOLD_APPEARANCE.label)
+        badges: getStatusNote(task)?.startsWith(WEATHER_HOLD_APPEARANCE.label)
           ? [WEATHER_HOLD_APPEARANCE]
           : badges,
         detail: `Since ${formatStartTime().replace('Yesterday', 'yesterday')}`,
       };
     case 'declined':
-      return { badges, detail: task.status_reason ?? formatStartTime() };
+      return { badges, detail: getStatusNote(task) ?? formatStartTime() };
     case 'completed':
     case 'cancelled':
       return { badges, detail: formatStartTime() };

@@ -1,6 +1,6 @@
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTaskRecords } from '../../hooks/useRecords';
-import { useCurrentUser } from '../../hooks/useSession';
+import { useUnfinishedReports } from '../../hooks/useUnfinishedReports';
 import type { LocalTask } from '../../redux/records/types';
 import { getNextWorkStep, type WorkStep } from './workSteps';
 
@@ -13,7 +13,7 @@ interface WorkAction {
 export function useNextWorkAction(task: LocalTask): WorkAction | undefined {
   const navigation = useAppNavigation();
   const records = useTaskRecords(task.id);
-  const user = useCurrentUser();
+  const hasUnfinishedReport = useUnfinishedReports().some(report => report.taskId === task.id);
 
   const openChecklist = () => navigation.navigate('InspectionRun', { taskId: task.id });
   const openReport = () => navigation.navigate('ReportEditor', { taskId: task.id });
@@ -24,5 +24,5 @@ export function useNextWorkAction(task: LocalTask): WorkAction | undefined {
     continueReport: { label: 'Continue report', onPress: openReport },
     complete: undefined,
   };
-  return actions[getNextWorkStep(task, records, user.id)];
+  return actions[getNextWorkStep(task, records, hasUnfinishedReport)];
 }

@@ -24,8 +24,12 @@ export function hasSubmittedRecord(
   );
 }
 
-export function getNextWorkStep(task: WorkTask, records: LinkedRecords, userId: string): WorkStep {
-  const { reports, inspections } = records;
+export function getNextWorkStep(
+  task: WorkTask,
+  records: LinkedRecords,
+  hasUnfinishedReport: boolean,
+): WorkStep {
+  const { inspections } = records;
   if (
     hasSubmittedRecord(task, records) &&
     (!task.template_version_id || inspections.some(isSubmitted))
@@ -38,6 +42,5 @@ export function getNextWorkStep(task: WorkTask, records: LinkedRecords, userId: 
   if (task.template_version_id) {
     return 'startChecklist';
   }
-  const hasOwnDraft = reports.some(report => !isSubmitted(report) && report.author_id === userId);
-  return hasOwnDraft ? 'continueReport' : 'writeReport';
+  return hasUnfinishedReport ? 'continueReport' : 'writeReport';
 }

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import type { CalendarDate } from '../../../api/generated';
 import { DateField } from '../../../components/DateField';
+import { Chip } from '../../../components/ui/Chip';
 import { ChoiceGroup } from '../../../components/ui/ChoiceGroup';
 import type { Option } from '../../../components/ui/option';
 import { Sheet } from '../../../components/ui/Sheet';
 import { formatDueDate } from '../../../domain/siteTime';
 import type { DispatchFilters, DuePeriod } from '../dispatchFilters';
-import { FilterChip } from './FilterChip';
 
 interface Props {
   value: DispatchFilters['due'];
@@ -30,6 +30,7 @@ export function DueFilterChip({ value, today, onChange }: Props) {
   const periodLabel = period
     ? PERIOD_OPTIONS.find(option => option.value === period)?.label
     : undefined;
+  const valueText = date ? formatDueDate(date, today) : periodLabel;
 
   function selectValue(selectedValue: DispatchFilters['due']) {
     onChange(selectedValue);
@@ -38,9 +39,11 @@ export function DueFilterChip({ value, today, onChange }: Props) {
 
   return (
     <>
-      <FilterChip
-        name="Date"
-        valueLabel={date ? formatDueDate(date, today) : periodLabel}
+      <Chip
+        dropdown
+        label={valueText ?? 'Date'}
+        accessibilityLabel={`Date: ${valueText ?? 'any'}`}
+        selected={value !== undefined}
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title="Due date" onClose={() => setIsOpen(false)}>

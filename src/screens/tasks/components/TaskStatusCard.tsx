@@ -5,7 +5,11 @@ import { Button } from '../../../components/ui/Button';
 import { CardRow } from '../../../components/ui/CardRow';
 import { IconTile } from '../../../components/ui/IconTile';
 import { formatDateTime, formatDuration } from '../../../domain/siteTime';
-import { calculateWorkDurationMs, getStatusStartTime } from '../../../domain/taskTiming';
+import {
+  calculateWorkDurationMs,
+  getStatusNote,
+  getStatusStartTime,
+} from '../../../domain/taskTiming';
 import { isAssignedTo } from '../../../domain/taskTransitions';
 import { useNow } from '../../../hooks/useClock';
 import { useSiteTimezone } from '../../../hooks/useReferenceData';
@@ -51,7 +55,7 @@ export function TaskStatusCard({ task, onOpenSheet }: TaskControlProps) {
           icon={icon}
           tone={task.status === 'paused' ? 'warning' : tone}
           title={`${label} · ${formatDateTime(getStatusStartTime(task), timezone, nowMs)}`}
-          message={task.status === 'completed' ? `${workDuration} on task` : task.status_reason}
+          message={task.status === 'completed' ? `${workDuration} on task` : getStatusNote(task)}
         />
       );
   }

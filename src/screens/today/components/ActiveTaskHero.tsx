@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
@@ -48,23 +48,21 @@ export function ActiveTaskHero({ task }: Props) {
           {turbine?.tag} · {detail}
         </AppText>
       </Touchable>
-      {progress && (
-        <ProgressBar
-          tone="onHero"
-          label="Checklist progress"
-          fraction={progress.answeredCount / progress.itemCount}
-        />
-      )}
-      <Button
-        variant="onHero"
-        style={styles.action}
-        {...(workAction ?? { label: 'Finish up', onPress: openTask })}
-      />
+      <View style={styles.action}>
+        {progress && (
+          <ProgressBar
+            tone="onHero"
+            label="Checklist progress"
+            fraction={progress.answeredCount / progress.itemCount}
+          />
+        )}
+        <Button variant="onHero" {...(workAction ?? { label: 'Finish up', onPress: openTask })} />
+      </View>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   titles: { gap: spacing.xs },
-  action: { marginTop: spacing.xs },
+  action: { alignSelf: 'flex-start', minWidth: '76%', marginTop: spacing.xs, gap: spacing.md },
 });

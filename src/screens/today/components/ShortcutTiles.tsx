@@ -11,15 +11,15 @@ import { useDayLogSummary } from '../../../hooks/useDayLog';
 import { useDraftCount } from '../../../hooks/useUnfinishedReports';
 import { spacing } from '../../../theme/metrics';
 
-/** In a narrower window, relative to the text size, a tile's icon goes above its text. */
-const MIN_WIDTH_FOR_INLINE_ICON = 360;
+/** In a narrower window, the two tiles fit one row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 380;
 
 /** The day log summary and the way to a new report. */
 export function ShortcutTiles() {
   const navigation = useAppNavigation();
   const dayLogSummary = useDayLogSummary();
   const draftCount = useDraftCount();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
 
   const tiles = [
     {
@@ -39,12 +39,8 @@ export function ShortcutTiles() {
   return (
     <View style={styles.row}>
       {tiles.map(({ title, subtitle, icon, onPress }) => (
-        <Card
-          key={title}
-          onPress={onPress}
-          style={[styles.tile, width / fontScale >= MIN_WIDTH_FOR_INLINE_ICON && styles.inlineTile]}
-        >
-          {icon}
+        <Card key={title} onPress={onPress} style={styles.tile}>
+          {width >= MIN_WIDTH_FOR_ICONS && icon}
           <View style={styles.titles}>
             <AppText variant="label">{title}</AppText>
             <AppText variant="secondary">{subtitle}</AppText>
@@ -56,8 +52,14 @@ export function ShortcutTiles() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, gap: spacing.sm, padding: spacing.md },
-  inlineTile: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    padding: spacing.md,
+  },
   titles: { flexShrink: 1 },
 });

@@ -61,5 +61,5 @@ export function WorkloadHero({ tasks }: Props) {
 
 const styles = StyleSheet.create({
   titles: { gap: spacing.xs },
-  action: { marginTop: spacing.xs },
+  action: { alignSelf: 'flex-start', minWidth: '76%', marginTop: spacing.xs },
 });

@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Task } from '../../api/generated';
+import { taskScreens } from '../../navigation/groups/tasks';
+import {
+  createTestPerson,
+  createTestReport,
+  createTestTask,
+  createTestTurbine,
+  createTestUser,
+  TEST_SUPERVISOR_ID,
+} from '../../testing/factories';
+import { renderRoute } from '../../testing/renderRoute';
+import type { TestAppOptions } from '../../testing/startTestApp';
+import { enterText, pressControl } from '../../testing/userActions';
+
+const TASK_ID = 'task';
+const TRANSITION_ROUTE = `POST /tasks/${TASK_ID}/events`;
+const supervisor = createTestUser({ id: TEST_SUPERVISOR_ID, role: 'supervisor' });
+
+function renderTask(overrides: Partial<Task> = {}, options: TestAppOptions = {}) {
+  const records = { task: [createTestTask({ id: TASK_ID, ...overrides })], ...options.records };
+  return renderRoute(
+    taskScreens,
+    { name: 'TaskDetail', params: { taskId: TASK_ID } },
+    { ...options, records },
+  );
+}
+
+describe('TaskDetailScreen', () => {
+  it.each([
+    ['assigned', 'Accept', 'accepted'],
+    ['accepted', 'Start', 'in_progress'],
+    ['paused', 'Resume', 'in_progress'],
+  ] as const)('moves a task from %s with %s to %s', async (status, label, expectedStatus) => {
+    const { server } = await renderTask({ status, version: 3 });
+
+    await pressControl(label);
+
+    expect(server.listRequests(TRANSITION_ROUTE)).toMatchObject([
+      { body: { to_status: expectedStatus, version: 3 } },
+    ]);
+  });
+
+  it('does not decline without a reason', async () => {
+    const { server } = await renderTask();
+
+    await pressControl('Decline');
+    await pressControl('Decline task');
+
+    expect(screen.getByText('Give a reason')).toBeOnTheScreen();
+    expect(server.listRequests(TRANSITION_ROUTE)).toEqual([]);
+  });
+
+  it("offers no transition on another technician's task", async () => {
+    await renderTask({ assignee_id: 'colleague' });
+
+    expect(screen.getByText('Replace yaw motor')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Accept|Decline|Reassign/ })).toBeNull();
+  });
+
+  it('cancels with the reason that the supervisor gives', async () => {
+    const { server } = await renderTask({}, { user: supervisor });
+
+    await pressControl('More actions');
+    await pressControl('Cancel task');
+    await enterText('Reason', 'Reset from the control room');
+    await pressControl('Cancel task');
+
+    expect(server.listRequests(TRANSITION_ROUTE)).toMatchObject([
+      { body: { to_status: 'cancelled', note: 'Reset from the control room' } },
+    ]);
+  });
+
+  it('can return a declined task to the person who declined it', async () => {
+    const technician = createTestPerson();
+    const { server } = await renderTask(
+      { status: 'declined', assignee_id: technician.id },
+      { user: supervisor, referenceData: { people: [technician] } },
+    );
+
+    await pressControl('Reassign');
+    await pressControl(technician.display_name, 'radio');
+
+    expect(server.listRequests('* /tasks/*/assignment')).toMatchObject([
+      { body: { assignee_id: technician.id } },
+    ]);
+  });
+
+  it('offers to update a stopped turbine after completion', async () => {
+    const records = {
+      turbine: [createTestTurbine({ status: 'stopped' })],
+      report: [createTestReport({ task_id: TASK_ID })],
+    };
+    await renderTask({ status: 'in_progress' }, { records, isOnline: false });
+
+    await pressControl('Complete');
+
+    expect(screen.getByText('Is T-07 running again?')).toBeOnTheScreen();
+  });
+
+  it('reports a stale version as a change by someone else', async () => {
+    const { server } = await renderTask();
+    server.refuse(TRANSITION_ROUTE, { status: 409, code: 'stale_version' });
+
+    await pressControl('Accept');
+
+    expect(await screen.findByText('Task changed by someone else')).toBeOnTheScreen();
+  });
+
+  it('keeps the status when the device cannot store the transition', async () => {
+    const { services } = await renderTask();
+    services.keyValueStore.writeError = new Error('disk full');
+
+    await pressControl('Accept');
+
+    expect(screen.getByText(/storage|space/i)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+  });
+});
