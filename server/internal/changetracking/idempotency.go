@@ -69,7 +69,8 @@ func replayResponse(ctx context.Context, querier database.Querier, key Idempoten
 	case errors.Is(err, pgx.ErrNoRows):
 		return nil, writeErr
 	case err != nil:
-		return nil, fmt.Errorf("read stored response: %w", err)
+		// writeErr is not wrapped: a refusal would fail an outbox item that may have succeeded.
+		return nil, fmt.Errorf("read stored response after %q: %w", writeErr.Error(), err)
 	case !bytes.Equal(requestHash, key.RequestHash):
 		return nil, problem.Invalid("Idempotency-Key", "reused")
 	default:
