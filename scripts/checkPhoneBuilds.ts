@@ -97,6 +97,7 @@ function checkBundle(platform: Platform): void {
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/assets-${platform}`,
   ]);
 
   const bundledFiles = listBundledFiles(`${bundlePath}.map`);

@@ -2,7 +2,7 @@ import { describeError } from '../../api/errorMessages';
 import { formatCount } from '../../domain/formatCount';
 import { useWorkspace } from '../../hooks/useRuntime';
 import type { AttachmentItem } from '../../redux/uploads/slice';
-import { logFailure } from '../../sync/logFailure';
+import { useErrorToast } from '../sync/useErrorToast';
 import { Banner } from '../ui/Banner';
 
 interface Props {
@@ -12,12 +12,13 @@ interface Props {
 
 export function FailedUploadsBanner({ items }: Props) {
   const { uploads } = useWorkspace();
+  const showError = useErrorToast();
   const failedItems = items.filter(item => item.status === 'failed');
   if (failedItems.length === 0) {
     return null;
   }
   const retryUploads = () =>
-    logFailure('retrying uploads', Promise.all(failedItems.map(({ id }) => uploads.retry(id))));
+    Promise.all(failedItems.map(({ id }) => uploads.retry(id))).catch(showError);
   return (
     <Banner
       tone="danger"

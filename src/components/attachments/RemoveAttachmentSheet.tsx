@@ -1,8 +1,7 @@
-import { describeError } from '../../api/errorMessages';
 import { useWorkspace } from '../../hooks/useRuntime';
 import type { AttachmentItem } from '../../redux/uploads/slice';
+import { useErrorToast } from '../sync/useErrorToast';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { useToast } from '../ui/useToast';
 
 interface Props {
   /** The sheet is open while this is set. */
@@ -12,15 +11,7 @@ interface Props {
 
 export function RemoveAttachmentSheet({ item, onClose }: Props) {
   const { uploads } = useWorkspace();
-  const showToast = useToast();
-
-  async function removeAttachment(id: string) {
-    try {
-      await uploads.discard(id);
-    } catch (error) {
-      showToast(describeError(error), { tone: 'danger' });
-    }
-  }
+  const showError = useErrorToast();
 
   return (
     <ConfirmSheet
@@ -29,7 +20,7 @@ export function RemoveAttachmentSheet({ item, onClose }: Props) {
       message="It will be deleted from this record. You cannot undo this."
       confirmLabel="Remove attachment"
       destructive
-      onConfirm={() => item && removeAttachment(item.id)}
+      onConfirm={() => item && uploads.discard(item.id).catch(showError)}
       onClose={onClose}
     />
   );

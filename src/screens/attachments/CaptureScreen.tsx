@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useErrorToast } from '../../components/sync/useErrorToast';
 import { Banner } from '../../components/ui/Banner';
 import { MAX_ATTACHMENT_COUNT } from '../../domain/attachments';
 import { useAttachFiles } from '../../hooks/useAttachFiles';
@@ -7,7 +8,6 @@ import { useWorkspace } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LocalFile } from '../../services/LocalFile';
 import { useServices } from '../../services/ServicesContext';
-import { logFailure } from '../../sync/logFailure';
 import { CaptureReview } from './components/CaptureReview';
 import { Viewfinder } from './components/Viewfinder';
 
@@ -16,6 +16,7 @@ export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>) {
   const { owner, mode } = route.params;
   const { filePicker, systemLinks } = useServices();
   const { uploads } = useWorkspace();
+  const showError = useErrorToast();
   const items = useAttachments(owner);
   const { attachFiles, errorMessage } = useAttachFiles(owner, mode);
   const [reviewedId, setReviewedId] = useState<string>();
@@ -55,7 +56,7 @@ export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>) {
       subtitle={subtitle}
       banners={banners}
       canAddAnother={remainingCount > 0}
-      onRetake={() => logFailure('discarding a capture', uploads.discard(reviewedItem.id))}
+      onRetake={() => uploads.discard(reviewedItem.id).catch(showError)}
       onAddAnother={() => setReviewedId(undefined)}
       onDone={() => navigation.goBack()}
     />

@@ -1,10 +1,9 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useMemo } from 'react';
-import { describeError } from '../../api/errorMessages';
+import { useErrorToast } from '../../components/sync/useErrorToast';
 import { BarHeader } from '../../components/ui/BarHeader';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListPage } from '../../components/ui/ListPage';
-import { useToast } from '../../components/ui/useToast';
 import { toMilliseconds } from '../../domain/siteTime';
 import { useNow } from '../../hooks/useClock';
 import { useFieldCommands } from '../../hooks/useFieldCommands';
@@ -12,12 +11,13 @@ import { useAllRecords } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
 import { NoNotificationsState } from './components/NoNotificationsState';
 import { NotificationRow } from './components/NotificationRow';
+import { OfflineNote } from './components/OfflineNote';
 
 export function NotificationsScreen() {
   const notifications = useAllRecords('notification');
   const { markNotificationRead } = useFieldCommands();
   const { refresh } = useRefresh();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const nowMs = useNow();
   const newestFirst = useMemo(
     () =>
@@ -28,13 +28,8 @@ export function NotificationsScreen() {
   );
   const unreadIds = notifications.filter(({ read_at }) => !read_at).map(({ id }) => id);
 
-  async function markAllRead() {
-    try {
-      await Promise.all(unreadIds.map(id => markNotificationRead(id)));
-    } catch (error) {
-      showToast(describeError(error), { tone: 'danger' });
-    }
-  }
+  const markAllRead = () =>
+    Promise.all(unreadIds.map(id => markNotificationRead(id))).catch(showError);
 
   const hasUnread = unreadIds.length > 0;
   return (
@@ -52,6 +47,7 @@ export function NotificationsScreen() {
       data={newestFirst}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <NotificationRow notification={item} nowMs={nowMs} />}
+      ListHeaderComponent={OfflineNote}
       ListEmptyComponent={NoNotificationsState}
       onRefresh={refresh}
     />
