@@ -35,7 +35,7 @@ export async function deliverNext(
 
 export function dispatchNewTask(schedule: Schedule): Promise<unknown> {
   const fields = buildTaskFields(schedule, 'Dispatched task');
-  return schedule.backend.dispatcher.call('createTask', {
+  return schedule.backend.dispatcher.send('createTask', {
     taskCreate: { ...fields, id: randomUUID(), assignee_id: pickAssigneeId(schedule) },
   });
 }
@@ -90,6 +90,7 @@ const revokeSession: Step = ({ backend }, phone) =>
 
 const signOut: Step = (_schedule, phone) => phone.run(phone.runtime.sessionActions.signOut());
 
+/** The server may refuse an assignment, because the assignee can have lost the site. */
 const editAsDispatcher: Step = async schedule => {
   const { dispatcher } = schedule.backend;
   const { items } = await dispatcher.call('listTasks', { siteId: schedule.siteId });
@@ -103,7 +104,7 @@ const editAsDispatcher: Step = async schedule => {
         id,
         taskUpdate: { ...buildTaskFields(schedule, 'Edited task'), version },
       })
-    : dispatcher.call('assignTask', {
+    : dispatcher.send('assignTask', {
         id,
         taskAssignment: { assignee_id: pickAssigneeId(schedule), version },
       });

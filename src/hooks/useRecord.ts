@@ -52,6 +52,14 @@ export function useRecord<TType extends RecordType>(
 
   const retry = useCallback(() => setLatestOutcome(undefined), []);
 
+  // If the cache drops the record later, as in a reload, it must be looked up again.
+  const isCached = record !== undefined;
+  useEffect(() => {
+    if (isCached) {
+      setLatestOutcome(undefined);
+    }
+  }, [isCached]);
+
   function getStatus(): RecordStatus {
     if (record) {
       return 'ready';

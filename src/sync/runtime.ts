@@ -63,8 +63,10 @@ function createRuntime(services: RuntimeServices): Runtime {
   const context: AppContext = { services, store, connection };
   const sessions = new SessionManager(context);
 
-  const preferencesLoad = new Promise<void>(resolve => persistStore(store, null, resolve));
-  const ready = preferencesLoad.then(() => sessions.restore());
+  const persistor = persistStore(store);
+  const ready = new Promise<void>(resolve =>
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
+  ).then(() => sessions.restore());
 
   watchAppLifecycle(context, sessions);
   watchPushRegistration(context);
@@ -74,11 +76,14 @@ function createRuntime(services: RuntimeServices): Runtime {
   services.appLifecycle.setBackgroundRefreshHandler(async () => {
     await ready;
     if (sessions.checkValidity()) {
-      await sessions.getWorkspace().engine.reconnect();
+      const { engine, uploads } = sessions.getWorkspace();
+      await engine.reconnect();
+      await uploads.waitUntilIdle();
     }
   });
 
-  return { ...context, sessions, sessionActions: createSessionActions(context, sessions), ready };
+  const sessionActions = createSessionActions(context, sessions, persistor);
+  return { ...context, sessions, sessionActions, ready };
 }
 
 const runtimes = new WeakMap<RuntimeServices, Runtime>();

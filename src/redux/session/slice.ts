@@ -58,11 +58,11 @@ export const sessionSlice = createSlice({
     sessionStarted({ isRestored, serverUrl }, action: PayloadAction<StartedSession>) {
       return { ...initialState, isRestored, serverUrl, ...action.payload };
     },
-    sessionEnded(
-      { isRestored, serverUrl, user, clockOffsetMs },
-      action: PayloadAction<Pick<SessionState, 'endReason' | 'user'>>,
-    ) {
-      return { ...initialState, isRestored, serverUrl, user, clockOffsetMs, ...action.payload };
+    /** Keeps `passwordGrant`, so that an expiry does not interrupt the sign-in that replaces it. */
+    sessionEnded(state, action: PayloadAction<Pick<SessionState, 'endReason' | 'user'>>) {
+      const { isRestored, serverUrl, passwordGrant, user, clockOffsetMs } = state;
+      const keptState = { isRestored, serverUrl, passwordGrant, user, clockOffsetMs };
+      return { ...initialState, ...keptState, ...action.payload };
     },
     lockChanged(state, action: PayloadAction<boolean>) {
       state.isLocked = action.payload;

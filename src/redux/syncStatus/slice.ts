@@ -23,6 +23,9 @@ export const syncStatusSlice = createSlice({
     syncSucceeded(_state, action: PayloadAction<Instant>) {
       return { isInitialLoad: false, isSyncing: false, lastSyncedAt: action.payload };
     },
+    syncAborted(state) {
+      state.isSyncing = false;
+    },
     syncFailed(state, action: PayloadAction<ApiError>) {
       state.isSyncing = false;
       state.lastError = action.payload;
@@ -30,4 +33,4 @@ export const syncStatusSlice = createSlice({
   },
 });
 
-export const { syncStarted, syncSucceeded, syncFailed } = syncStatusSlice.actions;
+export const { syncStarted, syncSucceeded, syncAborted, syncFailed } = syncStatusSlice.actions;

@@ -8,7 +8,7 @@ import type { ConfirmedRecord } from '../../redux/records/types';
 import type { CancelTimer } from '../../services/Clock';
 import { createEntries } from '../cache/cacheEntries';
 import type { RecordCache } from '../cache/RecordCache';
-import { fetchRecord, isFetchable } from '../pull/fetchRecord';
+import { fetchRecord } from '../pull/fetchRecord';
 import { calculateRetryDelayMs } from '../retryPolicy';
 import type { AppContext } from '../SyncContext';
 import { buildRequest } from './buildRequest';
@@ -64,6 +64,9 @@ export class OutboxSender {
 
   /** Resolves to false when a save or a discard got to `item` first. */
   private async markAsSent(item: OutboxItem): Promise<boolean> {
+    if (item.wasSent) {
+      return true;
+    }
     const change = await this.outbox.update(state =>
       state.outbox.includes(item) ? { storedItems: [{ ...item, wasSent: true }] } : {},
     );
@@ -93,10 +96,9 @@ export class OutboxSender {
     }
     // A replayed response can describe a record that was deleted since, whose tombstone has passed.
     const key = { type: OPERATIONS[item.operation].entity, id: item.recordId };
+    const isDeletable = key.type === 'day_log' || ('status' in body && body.status === 'draft');
     const isPossiblyDeleted =
-      item.wasSent &&
-      isFetchable(key.type) &&
-      !selectConfirmedRecord(store.getState(), key.type, key.id);
+      item.wasSent && isDeletable && !selectConfirmedRecord(store.getState(), key.type, key.id);
     return this.cache.applyChanges(
       isPossiblyDeleted
         ? await fetchRecord(connection, key, signal)

@@ -121,6 +121,7 @@ export class ChangePuller {
       if (!body.user.site_ids.includes(siteId)) {
         await this.storage.remove(getProgressKey(siteId));
         await this.cache.deleteSiteRecords(siteId);
+        await this.context.services.fileStorage.clearCache();
       }
     }
     const referenceData = { etag: headers.get('ETag') ?? undefined, data: body };

@@ -1,3 +1,4 @@
+import type { Persistor } from 'redux-persist';
 import type { PasswordGrant, Session, TotpEnrolment } from '../../api/generated';
 import { sendRequest } from '../../api/sendRequest';
 import { preferencesUpdated } from '../../redux/preferences/slice';
@@ -18,6 +19,7 @@ export type SessionActions = ReturnType<typeof createSessionActions>;
 export function createSessionActions(
   { services, store, connection }: AppContext,
   sessions: SessionManager,
+  persistor: Persistor,
 ) {
   async function requestPasswordGrant(url: string, body: object): Promise<void> {
     const request = { method: 'POST', url, body, token: null, requiredField: 'token' };
@@ -44,7 +46,7 @@ export function createSessionActions(
     signOut,
 
     /** Stores `serverUrl` once an Uptower server has answered at it. */
-    async setServerUrl(serverUrl: string): Promise<void> {
+    setServerUrl: async (serverUrl: string): Promise<void> => {
       await sendRequest(
         { ...connection, getServerUrl: () => serverUrl },
         {
@@ -60,35 +62,35 @@ export function createSessionActions(
       }
     },
 
-    signIn(email: string, password: string): Promise<void> {
+    signIn: (email: string, password: string): Promise<void> => {
       return requestPasswordGrant('/auth/login', { email, password });
     },
 
-    redeemAccessCode(code: string, newPassword: string): Promise<void> {
+    redeemAccessCode: (code: string, newPassword: string): Promise<void> => {
       return requestPasswordGrant('/auth/access-code', { code, new_password: newPassword });
     },
 
-    enrolTotp(): Promise<TotpEnrolment> {
+    enrolTotp: (): Promise<TotpEnrolment> => {
       return sendWithPasswordGrant('/auth/2fa/enrol', 'secret');
     },
 
-    async verifyTotp(code: string): Promise<void> {
+    verifyTotp: async (code: string): Promise<void> => {
       const session = await sendWithPasswordGrant<Session>('/auth/2fa/verify', 'token', { code });
       await sessions.start(session);
     },
 
     /** Goes back one step: from the second factor to the password, or from there to the session. */
-    cancelSignIn(): void {
+    cancelSignIn: (): void => {
       store.dispatch(signInCancelled());
     },
 
     /** Shows the sign-in screens. The current session lasts until a new one replaces it. */
-    beginReauthentication(): void {
+    beginReauthentication: (): void => {
       store.dispatch(reauthenticationStarted());
     },
 
     /** Resolves to whether the app is now unlocked. */
-    async unlock(): Promise<boolean> {
+    unlock: async (): Promise<boolean> => {
       const isUnlocked =
         sessions.checkValidity() &&
         (await services.biometrics.authenticate()) === 'success' &&
@@ -101,13 +103,14 @@ export function createSessionActions(
     },
 
     /** Resolves to false when the user did not pass the prompt that enables it. */
-    async setBiometricUnlock(isEnabled: boolean): Promise<boolean> {
+    setBiometricUnlock: async (isEnabled: boolean): Promise<boolean> => {
       if (!isEnabled) {
         await services.biometrics.disableUnlock();
       } else if ((await services.biometrics.enableUnlock()) !== 'success') {
         return false;
       }
       store.dispatch(preferencesUpdated({ biometricUnlockEnabled: isEnabled }));
+      await persistor.flush();
       return true;
     },
   };

@@ -47,7 +47,10 @@ export class JsonStorage {
         const text = texts[this.getFullKey(key)] ?? REMOVED_VALUE;
         if (text !== REMOVED_VALUE) {
           const isChunked = text.startsWith(CHUNK_HEADER_PREFIX);
-          values.set(key, JSON.parse(isChunked ? await this.readChunks(key, text) : text));
+          values.set(
+            key,
+            JSON.parse(isChunked ? await this.readChunks(key, text) : text) as TValue,
+          );
         }
       }
       return values;
@@ -81,16 +84,21 @@ export class JsonStorage {
       const oldChunkKeys = [...Object.keys(values), ...removedKeys].flatMap(this.listChunkKeys);
       const entries = Object.entries(values).flatMap(this.encodeEntry);
       const texts = Object.fromEntries(entries);
-      if (entries.length > 0) {
-        // Only `setMany` is atomic, so it also marks the removed keys.
-        const removals = removedFullKeys.map(fullKey => [fullKey, REMOVED_VALUE]);
-        await this.store.setMany({ ...Object.fromEntries(removals), ...texts });
-      }
       const unusedKeys = [...removedFullKeys, ...oldChunkKeys].filter(key => !(key in texts));
-      if (unusedKeys.length > 0) {
-        await this.store.removeMany(unusedKeys);
+      if (entries.length === 0) {
+        return this.removeFullKeys(unusedKeys);
       }
+      // One `setMany` is the commit, so it also marks the removed keys. The rest only frees space.
+      const removals = removedFullKeys.map(fullKey => [fullKey, REMOVED_VALUE] as const);
+      await this.store.setMany({ ...Object.fromEntries(removals), ...texts });
+      await this.removeFullKeys(unusedKeys).catch(() => undefined);
     });
+  }
+
+  private async removeFullKeys(fullKeys: string[]): Promise<void> {
+    if (fullKeys.length > 0) {
+      await this.store.removeMany(fullKeys);
+    }
   }
 
   private readonly getFullKey = (key: string): string => this.namespace + key;
