@@ -1,6 +1,24 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+/** This list replaces the one that Playwright passes. */
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each window would preload its address bar's pages, at about one CPU second per phone.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // These make background requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These interfere with automation.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
@@ -19,7 +37,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--disable-gpu'],
+      args: ['--disable-gpu', `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
     },
   },
   projects: [
