@@ -2,8 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Hash from 'lucide-react-native/icons/hash';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import Wind from 'lucide-react-native/icons/wind';
 import type { Role } from '../../api/generated';
 import type { RootRoutes } from '../../navigation/routes';
@@ -41,6 +43,8 @@ const WORK_DESTINATIONS: Destination[] = [
 ];
 
 const MANAGEMENT_DESTINATIONS: Destination[] = [
+  { route: 'People', title: 'People', subtitle: 'Invitations, roles and access', icon: UserCog },
+  { route: 'Sites', title: 'Sites', subtitle: 'Wind farms and their crews', icon: MapPin },
   {
     route: 'Templates',
     title: 'Templates',

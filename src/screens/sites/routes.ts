@@ -1,3 +1,6 @@
 export type SiteRoutes = {
   Sites: undefined;
+  SiteDetail: { siteId: string };
+  SiteEditor: { siteId?: string };
+  CrewDetail: { crewId: string };
 };

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import type { Account } from '../../../api/generated';
+import { AppText } from '../../../components/ui/AppText';
+import { Badge } from '../../../components/ui/Badge';
+import { HeroCard } from '../../../components/ui/HeroCard';
+import { Inline } from '../../../components/ui/Inline';
+import { roleAppearances } from '../../../theme/appearances';
+import { accountStatusAppearances, getAccountStatus } from '../accountStatus';
+
+interface Props {
+  account: Account;
+}
+
+export function AccountHero({ account }: Props) {
+  const { user } = account;
+
+  return (
+    <HeroCard>
+      <View>
+        <AppText role="heading" variant="heading" color="onHero">
+          {user.display_name}
+        </AppText>
+        <AppText selectable color="onHero">
+          {user.email}
+        </AppText>
+      </View>
+      <Inline>
+        <Badge {...roleAppearances[user.role]} />
+        <Badge {...accountStatusAppearances[getAccountStatus(account)]} />
+      </Inline>
+    </HeroCard>
+  );
+}
