@@ -17,6 +17,8 @@ async function seedDatabase(databaseName: string): Promise<void> {
     );
     // A TOTP code is accepted once, and a test may sign in within the same time step.
     await server.query('UPDATE users SET totp_last_step = 0');
+    // Escalating a seeded urgent task would show a notification at an arbitrary point in a test.
+    await server.query('UPDATE tasks SET escalation_due_at = NULL');
     const sessionsByEmail = Object.fromEntries(
       sessions.map(session => [session.user.email, session]),
     );
