@@ -163,6 +163,8 @@ CREATE TABLE reports (
 CREATE INDEX reports_change_index ON reports (site_id, change_number);
 CREATE INDEX reports_updated_index ON reports (site_id, updated_at);
 CREATE INDEX reports_draft_index ON reports (site_id) WHERE status = 'draft';
+CREATE INDEX reports_changes_requested_index ON reports (site_id)
+    WHERE review ->> 'decision' = 'changes_requested';
 CREATE INDEX reports_task_index ON reports (task_id) WHERE task_id IS NOT NULL;
 
 -- snapshot is the contract's ReportContent.

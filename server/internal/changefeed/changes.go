@@ -53,6 +53,7 @@ var sources = []source{
 		snapshotSQL: []string{
 			"updated_at >= $7",
 			"status = 'draft'",
+			"review ->> 'decision' = 'changes_requested'",
 			"task_id = ANY(ARRAY(SELECT id FROM unfinished_tasks))",
 		},
 	},

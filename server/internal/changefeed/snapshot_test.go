@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"uptower/api"
+	"uptower/internal/apitest"
 	"uptower/internal/changetracking"
 	"uptower/internal/fieldtest"
 )
@@ -65,6 +66,16 @@ func TestFirstPullHasOldDraftsWithTheirTasks(t *testing.T) {
 	require.Equal(t, []api.Task{task}, changes.Tasks)
 	require.Equal(t, []api.Report{report}, changes.Reports)
 	require.Equal(t, []api.Inspection{inspection}, changes.Inspections)
+}
+
+func TestFirstPullHasAnOldReportWithChangesRequested(t *testing.T) {
+	t.Parallel()
+	site := fieldtest.NewSite(t)
+	review := api.ReportReviewInput{Decision: api.ReviewDecisionChangesRequested, Revision: 1, Note: new("Add the part number")}
+	report := apitest.Decode[api.Report](site.Supervisor.Put("/reports/"+site.CreateReport().ID.String()+"/review", review), http.StatusOK)
+	site.SetTime(site.Clock.Now().Add(beyondRetention))
+
+	require.Equal(t, []api.Report{report}, site.PullChanges(site.Technician, "").Reports)
 }
 
 func TestFirstPullHasAnOldUnclearedNotice(t *testing.T) {
