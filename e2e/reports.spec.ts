@@ -28,7 +28,7 @@ test('an end before the start is shown at its field and nothing is saved', async
 
   await phone.tap('Submit report');
 
-  await expect(phone.getControl(/^End: /).locator('..')).toContainText('End can’t be before start');
+  await expect(phone.getControl(/^End: /).locator('..')).toContainText('End is before start');
   await phone.tap('Close');
   await expect(phone.getControl('History')).toBeVisible();
   await expect(phone.getControl(/to sync|not sent/)).toBeHidden();

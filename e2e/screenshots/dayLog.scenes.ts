@@ -23,6 +23,7 @@ test('technician’s day log', async ({ openPhone, capture }) => {
   await capture(phone, 'editor', { fullHeight: true });
   await phone.tap('Save entry');
   await expect(phone.getByText('To sync')).toBeVisible();
+  await expect(phone.page.getByRole('status')).toBeHidden();
   await capture(phone, 'pending', { fullHeight: true });
 });
 

@@ -81,7 +81,8 @@ test('report with revisions', async ({ openPhone, server, capture }) => {
   await phone.fill('Parts used', 'Battery pack 24 V, serial 88213');
   await phone.tap('Save amendment');
   await expect(phone.getControl('Correct report')).toBeVisible();
-  await capture(phone, 'detail-refused');
+  await expect(phone.page.getByRole('status')).toBeHidden();
+  await capture(phone, 'detail-refused', { fullHeight: true });
   await phone.tap('Correct report');
   await capture(phone, 'correction');
 });

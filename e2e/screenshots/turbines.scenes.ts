@@ -15,6 +15,11 @@ test('turbine detail', async ({ openPhone, server, capture }) => {
   await capture(phone, 'add');
   await phone.tap('Dismiss');
   await phone.setOnline(false);
+  await phone.restart();
+  await phone.tap('More');
+  await phone.tap(/^Turbines/);
+  await phone.tap(/^T-07/);
+  await expect(phone.getByText('On this phone')).toBeVisible();
   await capture(phone, 'detail-offline', { fullHeight: true });
 });
 
@@ -35,5 +40,6 @@ test('turbine register', async ({ openPhone, capture }) => {
   await phone.tap('Save turbine');
   await phone.tap(/^Penmanshiel/);
   await expect(phone.getByText('No history yet')).toBeVisible();
+  await expect(phone.page.getByRole('status')).toBeHidden();
   await capture(phone, 'detail-empty');
 });

@@ -65,37 +65,39 @@ export function ErrorCodesField({
   }
 
   return (
-    <FieldFrame label={label} hint={descriptionLines.join('\n')} {...fieldProps}>
-      <View style={[boxStyle, styles.box]}>
-        {chipCodes.map(code => (
-          <ErrorCodeChip
-            key={code}
-            code={code}
-            onRemove={() =>
-              updateCodes(
-                chipCodes.filter(other => other !== code),
-                typedText,
-              )
-            }
+    <>
+      <FieldFrame label={label} hint={descriptionLines.join('\n')} {...fieldProps}>
+        <View style={[boxStyle, styles.box]}>
+          {chipCodes.map(code => (
+            <ErrorCodeChip
+              key={code}
+              code={code}
+              onRemove={() =>
+                updateCodes(
+                  chipCodes.filter(other => other !== code),
+                  typedText,
+                )
+              }
+            />
+          ))}
+          <TextInput
+            aria-label={label}
+            accessibilityHint={fieldProps.error}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            maxFontSizeMultiplier={fontScaleLimits.content}
+            placeholder="Add a code"
+            placeholderTextColor={colors.textSecondary}
+            value={typedText}
+            onChangeText={handleChangeText}
+            onSubmitEditing={() => updateCodes(value)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={styles.input}
+            {...ERROR_CODE_INPUT_PROPS}
           />
-        ))}
-        <TextInput
-          aria-label={label}
-          accessibilityHint={fieldProps.error}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={fontScaleLimits.content}
-          placeholder="Add a code"
-          placeholderTextColor={colors.textSecondary}
-          value={typedText}
-          onChangeText={handleChangeText}
-          onSubmitEditing={() => updateCodes(value)}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={styles.input}
-          {...ERROR_CODE_INPUT_PROPS}
-        />
-        {trailing}
-      </View>
+          {trailing}
+        </View>
+      </FieldFrame>
       {suggestErrorCodes(typedText, descriptions, chipCodes).map(code => (
         <View key={code} style={styles.suggestion}>
           <ListRow
@@ -108,7 +110,7 @@ export function ErrorCodesField({
           />
         </View>
       ))}
-    </FieldFrame>
+    </>
   );
 }
 

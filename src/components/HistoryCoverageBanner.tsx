@@ -14,7 +14,7 @@ interface Props {
 export function HistoryCoverageBanner({ history }: Props) {
   const coverage = `Showing what this phone has, back to ${formatShortDate(useCacheStartDate())}.`;
 
-  if (history.status === 'offline') {
+  if (history.status === 'offline' && history.isCacheOnly) {
     return <Banner tone="warning" icon={CloudOff} message={`Offline. ${coverage}`} />;
   }
   if (history.status === 'error' && history.isCacheOnly) {

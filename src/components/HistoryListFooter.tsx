@@ -11,7 +11,9 @@ interface Props {
 }
 
 /** The state of the page that a history list is waiting for. */
-export function HistoryListFooter({ history: { status, items, isCacheOnly, retry } }: Props) {
+export function HistoryListFooter({ history }: Props) {
+  const { status, items, isCacheOnly, hasNextPage, retry } = history;
+
   return (
     <View style={styles.footer}>
       {status === 'loading' && (
@@ -21,6 +23,9 @@ export function HistoryListFooter({ history: { status, items, isCacheOnly, retry
           </AppText>
           <ListSkeleton rowCount={items.length > 0 ? 1 : 4} />
         </>
+      )}
+      {status === 'offline' && hasNextPage && (
+        <Banner tone="warning" message="Offline. Older records load when you have signal." />
       )}
       {status === 'error' && !isCacheOnly && (
         <Banner

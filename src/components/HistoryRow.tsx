@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { HistoryItem } from '../api/generated';
 import { formatSiteDate } from '../domain/siteTime';
 import { useNow } from '../hooks/useClock';
@@ -32,11 +34,20 @@ export function HistoryRow({ item }: Props) {
     <CardRow
       leading={turbine && <TurbineTag tag={turbine.tag} />}
       title={getHistoryTitle(item)}
+      subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => openRecord(item)}
     >
       <Badge {...getHistoryAppearance(item)} />
-      <AppText variant="secondary">{details.filter(Boolean).join(' · ')}</AppText>
       <SyncStateIndicator syncState={syncState} />
+      {item.type === 'report' && item.title !== '' && (
+        <AppText variant="secondary" color="text" numberOfLines={2} style={styles.solution}>
+          {item.summary}
+        </AppText>
+      )}
     </CardRow>
   );
 }
+
+const styles = StyleSheet.create({
+  solution: { flexGrow: 1, flexBasis: '50%' },
+});

@@ -44,11 +44,11 @@ export function createReportSubmissionSchema(nowMs: number) {
     )
     .refine(
       report => toMilliseconds(report.ended_at) >= toMilliseconds(report.started_at),
-      describeRule('ended_at', 'before_start', 'End can’t be before start'),
+      describeRule('ended_at', 'before_start', 'End is before start'),
     )
     .refine(
       report => toMilliseconds(report.ended_at) <= nowMs + FUTURE_TOLERANCE_MS,
-      describeRule('ended_at', 'in_future', 'End can’t be in the future'),
+      describeRule('ended_at', 'in_future', 'End is in the future'),
     )
     .refine(
       report => report.solution.trim() !== '',

@@ -16,6 +16,7 @@ export interface HistoryResult {
   status: 'ready' | 'loading' | 'offline' | 'error';
   /** No page has arrived, so `items` reach only as far back as the cache. */
   isCacheOnly: boolean;
+  hasNextPage: boolean;
   error: unknown;
   loadNextPage: () => void;
   /** Repeats the request that failed. */
@@ -43,7 +44,8 @@ export function useHistory(filters: HistoryFilters): HistoryResult {
   const { refresh: pullChanges } = useRefresh();
   const unsyncedItems = useAppSelector(selectUnsyncedItems);
   const cachedItems = useCachedHistory(filters);
-  const query = useHistoryPagesInfiniteQuery(filters, { skip: !isOnline });
+  // Not skipped offline, because that would drop the loaded pages whenever the signal does.
+  const query = useHistoryPagesInfiniteQuery(filters);
   const { currentData, hasNextPage, fetchNextPage } = query;
   const isRanked = Boolean(filters.searchText);
 
@@ -81,6 +83,7 @@ export function useHistory(filters: HistoryFilters): HistoryResult {
     items,
     status,
     isCacheOnly: !currentData,
+    hasNextPage,
     error: query.error,
     loadNextPage() {
       if (canLoadNextPage) {
@@ -88,6 +91,6 @@ export function useHistory(filters: HistoryFilters): HistoryResult {
       }
     },
     retry: () => void (query.isFetchNextPageError ? fetchNextPage() : query.refetch()),
-    refresh: () => Promise.all([pullChanges(), isOnline ? query.refetch() : undefined]),
+    refresh: () => Promise.all([pullChanges(), query.refetch()]),
   };
 }

@@ -16,7 +16,7 @@ import { LinkedTaskRow } from './components/LinkedTaskRow';
 import { ReportBadges } from './components/ReportBadges';
 import { ReportContentView } from './components/ReportContentView';
 import { RequestedChangesBanner } from './components/RequestedChangesBanner';
-import { RevisionTimeline } from './components/RevisionTimeline';
+import { RevisionList } from './components/RevisionList';
 import { EDITOR_LABELS } from './editorLabels';
 import { getAttachmentOwner } from './getAttachmentOwner';
 import { getEditorMode } from './useReportSource';
@@ -36,17 +36,22 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
   const isEditable =
     report.author_id === user.id && (mode !== 'amendment' || report.revision < MAX_REPORT_REVISION);
 
+  function openEditor() {
+    // The editor can delete a draft, which would leave this screen without its record.
+    if (mode === 'draft') {
+      navigation.replace('ReportEditor', { reportId });
+    } else {
+      navigation.push('ReportEditor', { reportId });
+    }
+  }
+
   return (
     <ScrollPage
       header={<BarHeader title="Report" subtitle={report.reference_number ?? 'Not sent yet'} />}
       footer={
         isEditable && (
           <ActionBar>
-            <Button
-              icon={PencilLine}
-              label={EDITOR_LABELS[mode].title}
-              onPress={() => navigation.navigate('ReportEditor', { reportId })}
-            />
+            <Button icon={PencilLine} label={EDITOR_LABELS[mode].title} onPress={openEditor} />
           </ActionBar>
         )
       }
@@ -58,7 +63,7 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
       <ReportContentView content={report} siteId={report.site_id} authorId={report.author_id} />
       <AttachmentGallery title="Attachments" owner={getAttachmentOwner(reportId)} />
       {report.task_id && <LinkedTaskRow taskId={report.task_id} />}
-      {report.status === 'submitted' && <RevisionTimeline report={report} />}
+      {report.status === 'submitted' && <RevisionList report={report} />}
     </ScrollPage>
   );
 }

@@ -110,11 +110,11 @@ describe('a new report', () => {
     await renderEditor();
     await setTime(/^End: /, '08:00');
     await pressControl('Submit report');
-    expect(screen.getByText('End can’t be before start')).toBeOnTheScreen();
+    expect(screen.getByText('End is before start')).toBeOnTheScreen();
 
     await setTime(/^Start: /, '07:00');
 
-    expect(screen.queryByText('End can’t be before start')).not.toBeOnTheScreen();
+    expect(screen.queryByText('End is before start')).not.toBeOnTheScreen();
   });
 
   it('takes times in the site’s timezone', async () => {

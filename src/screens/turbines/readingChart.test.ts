@@ -34,10 +34,15 @@ describe('calculateChartLayout', () => {
 });
 
 describe('sortByRelevance', () => {
-  it('puts a reading that is outside its limits before a longer series', () => {
-    const longSeries = createSeries([9, 2, 3], { maximum: 4 });
+  it('orders failing, drifting and then steady readings', () => {
+    const steadySeries = createSeries([2, 2], { maximum: 4 });
+    const driftingSeries = createSeries([2, 3], { maximum: 4 });
     const failingSeries = createSeries([5], { maximum: 4 });
 
-    expect(sortByRelevance([longSeries, failingSeries])).toEqual([failingSeries, longSeries]);
+    expect(sortByRelevance([steadySeries, driftingSeries, failingSeries])).toEqual([
+      failingSeries,
+      driftingSeries,
+      steadySeries,
+    ]);
   });
 });

@@ -1,4 +1,4 @@
-import type { ReadingSeries } from '../../api/generated';
+import type { PlottedSeries } from '../../domain/turbineStatistics';
 import { isOutOfRange } from '../../domain/readings';
 import { toMilliseconds } from '../../domain/siteTime';
 
@@ -25,7 +25,7 @@ function calculateFraction(value: number, start: number, end: number): number {
 }
 
 /** Scales the plot so that every reading and both limits are in view. */
-export function calculateChartLayout({ points, limits }: ReadingSeries): ChartLayout {
+export function calculateChartLayout({ points, limits }: PlottedSeries): ChartLayout {
   const { minimum, maximum } = limits;
   const values = [...points.map(point => point.value), minimum, maximum].filter(
     value => value !== undefined,
@@ -49,15 +49,23 @@ export function calculateChartLayout({ points, limits }: ReadingSeries): ChartLa
   };
 }
 
-export function isLatestWithinLimits({ points, limits }: ReadingSeries): boolean {
+export function isLatestWithinLimits({ points, limits }: PlottedSeries): boolean {
   return points.slice(-1).every(point => !isOutOfRange(point.value, limits));
 }
 
-/** Readings that are out of their limits come first, then the longest series. */
-export function sortByRelevance(series: readonly ReadingSeries[]): ReadingSeries[] {
+/** The change from the first to the latest reading, as a share of the plot. It needs a limit. */
+function calculateDrift(series: PlottedSeries): number {
+  const { minimum, maximum } = series.limits;
+  const { points } = calculateChartLayout(series);
+  const hasLimit = minimum !== undefined || maximum !== undefined;
+  return hasLimit ? Math.abs((points.at(-1)?.y ?? 0) - (points[0]?.y ?? 0)) : 0;
+}
+
+/** Readings that are outside their limits come first, then those that drifted most. */
+export function sortByRelevance(series: readonly PlottedSeries[]): PlottedSeries[] {
   return [...series].sort(
     (first, second) =>
       Number(isLatestWithinLimits(first)) - Number(isLatestWithinLimits(second)) ||
-      second.points.length - first.points.length,
+      calculateDrift(second) - calculateDrift(first),
   );
 }

@@ -72,14 +72,16 @@ describe('TurbineDetailScreen offline', () => {
     expect(screen.getByLabelText('E-104, Yaw motor overheated: 2 reports')).toBeOnTheScreen();
   });
 
+  const item = {
+    key: 'oil',
+    text: 'Oil pressure',
+    required: true,
+    reading: { unit: 'bar', minimum: 1.8 },
+  };
+  const template = createTestTemplate({ sections: [{ title: 'Gearbox', items: [item] }] });
+  const referenceData = { templates: [template] };
+
   it('marks a cached reading that is outside its limits', async () => {
-    const item = {
-      key: 'oil',
-      text: 'Oil pressure',
-      required: true,
-      reading: { unit: 'bar', minimum: 1.8 },
-    };
-    const template = createTestTemplate({ sections: [{ title: 'Gearbox', items: [item] }] });
     const result = {
       id: 'result',
       inspection_id: 'inspection',
@@ -88,15 +90,28 @@ describe('TurbineDetailScreen offline', () => {
       answered_by: TEST_USER_ID,
       attachments: [],
     };
+    const inspection = [createTestInspection({ id: 'inspection', results: [result] })];
 
-    await renderDetail({
-      referenceData: { templates: [template] },
-      records: { inspection: [createTestInspection({ id: 'inspection', results: [result] })] },
-    });
+    await renderDetail({ referenceData, records: { inspection } });
 
     expect(
       screen.getByLabelText('Oil pressure: 1.5 bar on 10 Mar 2026, outside limits'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the latest reading of an inspection that has left the cache', async () => {
+    const reading = {
+      template_id: template.template_id,
+      item_key: item.key,
+      value: 2.4,
+      unit: 'bar',
+      recorded_at: '2025-07-14T08:00:00Z',
+    };
+    const turbine = [createTestTurbine({ latest_readings: [reading] })];
+
+    await renderDetail({ referenceData, records: { turbine } });
+
+    expect(screen.getByLabelText('Oil pressure: 2.4 bar on 14 Jul 2025')).toBeOnTheScreen();
   });
 });
 
@@ -125,6 +140,15 @@ describe('TurbineEditorScreen', () => {
     await pressControl('Save turbine');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/already/);
+  });
+
+  it('asks before typed text is abandoned', async () => {
+    await renderEditor();
+    await enterText('Tag', 'T-19');
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   it('denies access to a technician', async () => {

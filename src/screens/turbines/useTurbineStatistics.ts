@@ -3,34 +3,33 @@ import { useMemo } from 'react';
 import {
   useGetTurbineStatisticsQuery,
   type ErrorCodeCount,
-  type ReadingSeries,
+  type Turbine,
 } from '../../api/generated';
-import { collectReadingSeries, countErrorCodes } from '../../domain/turbineStatistics';
+import {
+  collectReadingSeries,
+  countErrorCodes,
+  type PlottedSeries,
+} from '../../domain/turbineStatistics';
 import { useErrorCodeDescriptions } from '../../hooks/useErrorCodeDescriptions';
 import { useAllRecords } from '../../hooks/useRecords';
-import { useReferenceLookup } from '../../hooks/useReferenceData';
-import { useIsOnline } from '../../hooks/useSyncStatus';
+import { useTemplates } from '../../hooks/useReferenceData';
 
 export interface DisplayedStatistics {
   errorCodeCounts: ErrorCodeCount[];
   /** What `errorCodeCounts` covers, in the user's words. */
   periodLabel: string;
-  readingSeries: ReadingSeries[];
+  readingSeries: PlottedSeries[];
   /** Known only from the server. */
   historyCount?: number;
 }
 
 /** The server's statistics over the whole history, or until they arrive, those of the cache. */
-export function useTurbineStatistics(turbineId: string) {
-  const isOnline = useIsOnline();
+export function useTurbineStatistics({ id: turbineId, latest_readings: latestReadings }: Turbine) {
   const reports = useAllRecords('report');
   const inspections = useAllRecords('inspection');
-  const { templates } = useReferenceLookup();
+  const templates = useTemplates();
   const descriptions = useErrorCodeDescriptions(turbineId);
-  const { currentData, refetch } = useGetTurbineStatisticsQuery(
-    { id: turbineId },
-    { skip: !isOnline },
-  );
+  const { currentData, refetch } = useGetTurbineStatisticsQuery({ id: turbineId });
 
   const statistics = useMemo((): DisplayedStatistics => {
     if (currentData) {
@@ -45,9 +44,13 @@ export function useTurbineStatistics(turbineId: string) {
     return {
       errorCodeCounts: countErrorCodes(reports.filter(isOnTurbine), descriptions),
       periodLabel: 'On this phone',
-      readingSeries: collectReadingSeries(inspections.filter(isOnTurbine), templates),
+      readingSeries: collectReadingSeries(
+        inspections.filter(isOnTurbine),
+        latestReadings,
+        templates,
+      ),
     };
-  }, [currentData, turbineId, reports, inspections, descriptions, templates]);
+  }, [currentData, turbineId, reports, inspections, descriptions, latestReadings, templates]);
 
-  return { statistics, refreshStatistics: () => (isOnline ? refetch() : undefined) };
+  return { statistics, refreshStatistics: refetch };
 }

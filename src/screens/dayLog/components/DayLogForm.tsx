@@ -69,7 +69,7 @@ export function DayLogForm(options: DayLogFormOptions) {
           name="category"
           label="Category"
           options={CATEGORY_OPTIONS}
-          columnCount={3}
+          columnCount={2}
         />
         <FormTextField
           multiline

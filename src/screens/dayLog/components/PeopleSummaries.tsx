@@ -3,9 +3,9 @@ import { Avatar } from '../../../components/ui/Avatar';
 import { ListRow } from '../../../components/ui/ListRow';
 import { ListSkeleton } from '../../../components/ui/ListSkeleton';
 import { RowGroup } from '../../../components/ui/RowGroup';
-import { formatDaySummary } from '../../../domain/dayLog';
+import { calculateCategoryTotals, formatDaySummary } from '../../../domain/dayLog';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useCalculateTotals } from '../../../hooks/useDayLog';
+import { useGetTimezone } from '../../../hooks/useGetTimezone';
 import { useAllRecords, useIsHistoryLoaded } from '../../../hooks/useRecords';
 import { usePeople } from '../../../hooks/useReferenceData';
 import { useCurrentUser } from '../../../hooks/useSession';
@@ -21,7 +21,7 @@ export function PeopleSummaries({ date, isCached }: Props) {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const isCacheLoaded = useIsHistoryLoaded();
-  const calculateTotals = useCalculateTotals();
+  const getTimezone = useGetTimezone();
   const dayEntries = useAllRecords('day_log').filter(entry => entry.date === date);
   const rows = usePeople()
     .map(person => ({ person, entries: dayEntries.filter(entry => entry.user_id === person.id) }))
@@ -46,7 +46,9 @@ export function PeopleSummaries({ date, isCached }: Props) {
           leading={<Avatar name={person.display_name} />}
           title={person.id === user.id ? `${person.display_name} (you)` : person.display_name}
           subtitle={
-            isCached ? formatDaySummary(entries.length, calculateTotals(entries)) : undefined
+            isCached
+              ? formatDaySummary(entries.length, calculateCategoryTotals(entries, getTimezone))
+              : undefined
           }
           onPress={() => navigation.push('DayLog', { userId: person.id, date })}
         />

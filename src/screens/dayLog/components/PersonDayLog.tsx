@@ -10,7 +10,8 @@ import { ErrorState } from '../../../components/ui/ErrorState';
 import { ListSkeleton } from '../../../components/ui/ListSkeleton';
 import { OfflineState } from '../../../components/ui/OfflineState';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
-import { useCalculateTotals } from '../../../hooks/useDayLog';
+import { calculateCategoryTotals } from '../../../domain/dayLog';
+import { useGetTimezone } from '../../../hooks/useGetTimezone';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { useDayEntries, type DayEntries } from '../useDayEntries';
 import { CategoryTotalsCard } from './CategoryTotalsCard';
@@ -25,7 +26,7 @@ interface Props {
 export function PersonDayLog({ userId, date }: Props) {
   const isOwnLog = useCurrentUser().id === userId;
   const { entries, status, error, retry } = useDayEntries(userId, date);
-  const totals = useCalculateTotals()(entries);
+  const totals = calculateCategoryTotals(entries, useGetTimezone());
 
   if (entries.length === 0) {
     const placeholders: Record<DayEntries['status'], ReactNode> = {

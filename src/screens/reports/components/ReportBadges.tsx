@@ -1,5 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 
+import { SyncStateIndicator } from '../../../components/SyncStateIndicator';
 import { Badge } from '../../../components/ui/Badge';
 import { Inline } from '../../../components/ui/Inline';
 import type { LocalReport } from '../../../redux/records/types';
@@ -12,7 +13,11 @@ interface Props {
 export function ReportBadges({ report }: Props) {
   return (
     <Inline>
-      <Badge {...submissionStatusAppearances[report.status]} />
+      {report.syncState === 'failed' ? (
+        <SyncStateIndicator syncState="failed" />
+      ) : (
+        <Badge {...submissionStatusAppearances[report.status]} />
+      )}
       {report.revision > 1 && <Badge icon={History} tone="primary" label="Amended" />}
       {report.review && <Badge {...reviewDecisionAppearances[report.review.decision]} />}
     </Inline>

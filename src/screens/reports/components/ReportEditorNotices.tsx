@@ -42,6 +42,7 @@ export function ReportEditorNotices({ source }: Props) {
       {report && mode === 'amendment' && !isInputStale && (
         <Banner
           icon={History}
+          title={autosave && 'Your unsaved changes are restored'}
           message={`Saving makes revision ${report.revision + 1}. Revision ${report.revision} stays viewable.`}
         />
       )}

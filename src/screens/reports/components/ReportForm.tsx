@@ -14,6 +14,7 @@ import { getAttachmentOwner } from '../getAttachmentOwner';
 import { useReportForm } from '../useReportForm';
 import type { ReportSource } from '../useReportSource';
 import { DiscardReportButton } from './DiscardReportButton';
+import { EnteredCodeFixes } from './EnteredCodeFixes';
 import { ReportEditorNotices } from './ReportEditorNotices';
 import { ReportFaultFields } from './ReportFaultFields';
 
@@ -70,6 +71,7 @@ export const ReportForm = memo(function ReportForm({ source }: Props) {
         siteId={report?.site_id ?? task?.site_id}
         taskTurbineId={task?.turbine_id}
       />
+      <EnteredCodeFixes control={control} reportId={source.reportId} />
       <Card>
         <FormTextField
           multiline

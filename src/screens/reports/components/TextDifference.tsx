@@ -11,7 +11,7 @@ interface Props {
   currentText: string;
 }
 
-/** Shows removed words struck through and added words underlined. */
+/** Shows removed words struck through and added words in bold. */
 export function TextDifference({ previousText, currentText }: Props) {
   const styles = useStyles();
   const segments = useMemo(
@@ -23,7 +23,8 @@ export function TextDifference({ previousText, currentText }: Props) {
     <AppText aria-label={`Was: ${previousText || 'empty'}. Now: ${currentText || 'empty'}`}>
       {segments.map((segment, index) => (
         <Text key={index}>
-          <Text style={styles[segment.kind]}>{segment.text}</Text>{' '}
+          {segment.separator}
+          <Text style={styles[segment.kind]}>{segment.text}</Text>
         </Text>
       ))}
     </AppText>
@@ -41,6 +42,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.success,
     backgroundColor: colors.successFill,
     fontFamily: fonts.bold,
-    textDecorationLine: 'underline',
   },
 }));

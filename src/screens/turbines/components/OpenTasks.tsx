@@ -1,5 +1,4 @@
-import { HistoryRow } from '../../../components/HistoryRow';
-import { summarizeTask } from '../../../domain/historyItems';
+import { TaskRow } from '../../../components/tasks/TaskRow';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { compareByUrgency } from '../../../domain/taskTiming';
 import { isFinalStatus } from '../../../domain/taskTransitions';
@@ -21,7 +20,7 @@ export function OpenTasks({ turbineId }: Props) {
     <>
       <SectionHeading title="Open tasks" count={tasks.length} />
       {tasks.map(task => (
-        <HistoryRow key={task.id} item={summarizeTask(task)} />
+        <TaskRow key={task.id} task={task} showsAssignee />
       ))}
     </>
   );

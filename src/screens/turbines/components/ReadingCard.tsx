@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
-import type { ReadingPoint, ReadingSeries, Timezone } from '../../../api/generated';
+import type { ReadingPoint, PlottedSeries, Timezone } from '../../../api/generated';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Inline } from '../../../components/ui/Inline';
-import { formatReading, isOutOfRange } from '../../../domain/readings';
+import { formatLimits, formatReading, isOutOfRange } from '../../../domain/readings';
 import { formatShortDate, getSiteDate } from '../../../domain/siteTime';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { spacing } from '../../../theme/metrics';
@@ -16,7 +16,7 @@ import { ReadingPlot } from './ReadingPlot';
 const ANNOUNCED_POINT_COUNT = 5;
 
 interface Props {
-  series: ReadingSeries;
+  series: PlottedSeries;
   timezone: Timezone;
 }
 
@@ -32,21 +32,30 @@ export function ReadingCard({ series, timezone }: Props) {
   }
 
   const isAcceptable = isLatestWithinLimits(series);
-  const formatDate = (point: ReadingPoint) =>
+  const inspectionId = latestPoint.inspection_id;
+  const limitsText = formatLimits(limits);
+  const formatDate = (point: typeof latestPoint) =>
     formatShortDate(getSiteDate(point.recorded_at, timezone));
-  const formatValue = (point: ReadingPoint) => formatReading(point.value, limits.unit);
-  const describePoint = (point: ReadingPoint) =>
+  const formatValue = (point: typeof latestPoint) => formatReading(point.value, limits.unit);
+  const describePoint = (point: typeof latestPoint) =>
     `${formatValue(point)} on ${formatDate(point)}${isOutOfRange(point.value, limits) ? ', outside limits' : ''}`;
 
   return (
     <Card
       accessibilityLabel={`${text}: ${points.slice(-ANNOUNCED_POINT_COUNT).map(describePoint).join('; ')}`}
-      onPress={() => openRecord({ type: 'inspection', id: latestPoint.inspection_id })}
+      onPress={
+        inspectionId ? () => openRecord({ type: 'inspection', id: inspectionId }) : undefined
+      }
     >
       <View style={styles.heading}>
-        <AppText variant="cardTitle" style={styles.title}>
-          {text}
-        </AppText>
+        <View style={styles.title}>
+          <AppText variant="cardTitle">{text}</AppText>
+          {limitsText && (
+            <AppText variant="secondary">
+              Limits: {limitsText} {limits.unit}
+            </AppText>
+          )}
+        </View>
         <AppText variant="cardTitle" color={isAcceptable ? 'text' : 'danger'}>
           {formatValue(latestPoint)}
         </AppText>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ReadingSeries } from '../../../api/generated';
+import { getSeriesKey, type PlottedSeries } from '../../../domain/turbineStatistics';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { useSiteTimezone } from '../../../hooks/useReferenceData';
 import { sortByRelevance } from '../readingChart';
@@ -9,7 +9,7 @@ import { ReadingCard } from './ReadingCard';
 const COLLAPSED_CHART_COUNT = 1;
 
 interface Props {
-  series: readonly ReadingSeries[];
+  series: readonly PlottedSeries[];
   siteId: string;
 }
 
@@ -35,11 +35,7 @@ export function ReadingCharts({ series, siteId }: Props) {
       {sortByRelevance(series)
         .slice(0, isExpanded ? undefined : COLLAPSED_CHART_COUNT)
         .map(readings => (
-          <ReadingCard
-            key={[readings.template_id, readings.item_key, readings.limits.unit].join()}
-            series={readings}
-            timezone={timezone}
-          />
+          <ReadingCard key={getSeriesKey(readings)} series={readings} timezone={timezone} />
         ))}
     </>
   );

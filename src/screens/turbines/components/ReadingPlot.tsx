@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
-import type { ReadingSeries } from '../../../api/generated';
+import type { PlottedSeries } from '../../../domain/turbineStatistics';
 import { AppText } from '../../../components/ui/AppText';
 import { spacing } from '../../../theme/metrics';
 import { typography } from '../../../theme/typography';
@@ -24,7 +24,7 @@ function toY(fraction: number): number {
 }
 
 interface Props {
-  series: ReadingSeries;
+  series: PlottedSeries;
   /** The first and the last date, or a single one when they are equal. */
   dateLabels: readonly string[];
 }

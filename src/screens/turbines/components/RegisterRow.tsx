@@ -5,7 +5,7 @@ import { CardRow } from '../../../components/ui/CardRow';
 import { TurbineTag } from '../../../components/ui/TurbineTag';
 import { formatModelAndSerial } from '../../../domain/turbines';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useSite } from '../../../hooks/useReferenceData';
+import { useSite, useSites } from '../../../hooks/useReferenceData';
 import type { LocalTurbine } from '../../../redux/records/types';
 import { turbineStatusAppearances } from '../../../theme/appearances';
 
@@ -16,6 +16,7 @@ interface Props {
 export function RegisterRow({ turbine }: Props) {
   const navigation = useAppNavigation();
   const site = useSite(turbine.site_id);
+  const hasSeveralSites = useSites().length > 1;
 
   return (
     <CardRow
@@ -24,7 +25,7 @@ export function RegisterRow({ turbine }: Props) {
       onPress={() => navigation.navigate('TurbineDetail', { turbineId: turbine.id })}
     >
       <Badge {...turbineStatusAppearances[turbine.status]} />
-      <AppText variant="secondary">{site?.name}</AppText>
+      {hasSeveralSites && <AppText variant="secondary">{site?.name}</AppText>}
       <SyncStateIndicator syncState={turbine.syncState} />
     </CardRow>
   );

@@ -35,7 +35,7 @@ export function TurbineDetailPage({ turbine }: Props) {
   const navigation = useAppNavigation();
   const isSupervisor = useCurrentUser().role === 'supervisor';
   const site = useSite(turbine.site_id);
-  const { statistics, refreshStatistics } = useTurbineStatistics(turbineId);
+  const { statistics, refreshStatistics } = useTurbineStatistics(turbine);
   const history = useHistory(useMemo(() => ({ turbineId, includeDayLogs: true }), [turbineId]));
   const itemCount = history.items.length;
 

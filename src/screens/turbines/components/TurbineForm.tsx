@@ -1,9 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { describeError, describeFieldErrors } from '../../../api/errorMessages';
 import {
   useCreateTurbineMutation,
   useUpdateTurbineMutation,
@@ -24,6 +21,7 @@ import { turbineSchema, type TurbineFormValues } from '../../../domain/turbines'
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSites } from '../../../hooks/useReferenceData';
 import { useRefresh } from '../../../hooks/useRefresh';
+import { useRequestForm } from '../../../hooks/useRequestForm';
 import { useIsOnline } from '../../../hooks/useSyncStatus';
 
 interface Props {
@@ -41,13 +39,10 @@ export function TurbineForm({ turbine, defaultSiteId = '' }: Props) {
   const [createTurbine] = useCreateTurbineMutation();
   const [updateTurbine] = useUpdateTurbineMutation();
   const [id] = useState(() => turbine?.id ?? createId());
-  const { control, formState, handleSubmit, setError, setFocus } = useForm<TurbineFormValues>({
+  const { form, submitForm, formError } = useRequestForm<TurbineFormValues>({
+    schema: turbineSchema,
     defaultValues: turbine ?? { site_id: defaultSiteId, tag: '', model: '', serial: '' },
-    resolver: zodResolver(turbineSchema),
-  });
-
-  const submit = handleSubmit(async ({ site_id, ...fields }) => {
-    try {
+    async sendRequest({ site_id, ...fields }) {
       const request = turbine
         ? updateTurbine({ id, turbineUpdate: fields })
         : createTurbine({ turbineCreate: { ...fields, id, site_id } });
@@ -55,15 +50,9 @@ export function TurbineForm({ turbine, defaultSiteId = '' }: Props) {
       await refresh();
       showToast(`${fields.tag} ${turbine ? 'saved' : 'added'}`);
       navigation.goBack();
-    } catch (error) {
-      const tagMessage = describeFieldErrors(error).tag;
-      if (tagMessage) {
-        setError('tag', { message: tagMessage });
-      } else {
-        showToast(describeError(error), { tone: 'danger' });
-      }
-    }
+    },
   });
+  const { control, formState, setFocus } = form;
 
   return (
     <ScrollPage
@@ -77,7 +66,7 @@ export function TurbineForm({ turbine, defaultSiteId = '' }: Props) {
       }
       footer={
         <ActionBar>
-          <Button label="Save turbine" loading={formState.isSubmitting} onPress={submit} />
+          <Button label="Save turbine" loading={formState.isSubmitting} onPress={submitForm} />
         </ActionBar>
       }
     >
@@ -89,6 +78,7 @@ export function TurbineForm({ turbine, defaultSiteId = '' }: Props) {
           message="Changing the register needs a connection."
         />
       )}
+      {formError && <Banner tone="danger" message={formError} />}
       <Card>
         {!turbine && (
           <FormSelectField

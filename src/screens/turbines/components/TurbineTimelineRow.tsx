@@ -55,7 +55,11 @@ export function TurbineTimelineRow({ item, isFirst, isLast }: Props) {
           onPress: () => openRecord(item),
           content: (
             <>
-              {hasOutcome && <AppText numberOfLines={2}>{item.summary}</AppText>}
+              {hasOutcome && (
+                <AppText numberOfLines={2}>
+                  {item.failed_item_count ? `Failed: ${item.summary}` : item.summary}
+                </AppText>
+              )}
               <Inline>
                 <SyncStateIndicator syncState={syncState} />
               </Inline>

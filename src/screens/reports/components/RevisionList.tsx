@@ -25,7 +25,7 @@ interface Props {
   report: LocalReport;
 }
 
-export function RevisionTimeline({ report }: Props) {
+export function RevisionList({ report }: Props) {
   const navigation = useAppNavigation();
   const now = useNow();
   const timezone = useSiteTimezone(report.site_id);
