@@ -16,7 +16,7 @@ describe('report validation', () => {
 
     const actualErrors = (error?.issues ?? []).map(issue => ({
       field: issue.path[0],
-      code: issue.code === 'custom' ? issue.params?.code : issue.code,
+      code: issue.code === 'custom' ? String(issue.params?.code) : issue.code,
     }));
     expect(actualErrors).toEqual(expectedErrors);
   });

@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 
-import type { Option } from '../components/ui/option';
 import { formatModelAndSerial, sortByTag } from '../domain/turbines';
 import { useCurrentRecords } from './useRecords';
 import { useReferenceLookup } from './useReferenceData';
 
 /** Lists the turbines of `siteId`, or of all the user's sites, as "T-12 · Harrow Fell". */
-export function useTurbineOptions(siteId?: string): Option[] {
+export function useTurbineOptions(siteId?: string) {
   const turbines = useCurrentRecords('turbine');
   const { sites } = useReferenceLookup();
 

@@ -6,7 +6,6 @@ import { toMilliseconds } from '../../domain/siteTime';
 const OPEN_SIDE_MARGIN = 0.2;
 
 export interface ChartPoint {
-  key: string;
   x: number;
   y: number;
   isWithinLimits: boolean;
@@ -39,7 +38,6 @@ export function calculateChartLayout({ points, limits }: PlottedSeries): ChartLa
 
   return {
     points: points.map(point => ({
-      key: point.inspection_id,
       x: calculateFraction(toMilliseconds(point.recorded_at), startMs, endMs),
       y: calculateY(point.value),
       isWithinLimits: !isOutOfRange(point.value, limits),

@@ -1,13 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
-import type { ReadingPoint, PlottedSeries, Timezone } from '../../../api/generated';
+import type { Timezone } from '../../../api/generated';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Inline } from '../../../components/ui/Inline';
 import { formatLimits, formatReading, isOutOfRange } from '../../../domain/readings';
 import { formatShortDate, getSiteDate } from '../../../domain/siteTime';
+import type { PlottedSeries } from '../../../domain/turbineStatistics';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { spacing } from '../../../theme/metrics';
 import { isLatestWithinLimits } from '../readingChart';

@@ -58,7 +58,7 @@ export function ReadingPlot({ series, dateLabels }: Props) {
             const previous = points[previousIndex] ?? point;
             return (
               <Line
-                key={point.key}
+                key={previousIndex}
                 x1={toX(previous.x)}
                 y1={toY(previous.y)}
                 x2={toX(point.x)}
@@ -68,9 +68,9 @@ export function ReadingPlot({ series, dateLabels }: Props) {
               />
             );
           })}
-          {points.map(point => (
+          {points.map((point, index) => (
             <Circle
-              key={point.key}
+              key={index}
               cx={toX(point.x)}
               cy={toY(point.y)}
               r={POINT_RADIUS}
