@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { MINUTE_MS } from '../domain/siteTime';
+import type { CancelTimer } from '../services/Clock';
 import { useServices } from '../services/ServicesContext';
 import { getCorrectedTime } from '../sync/correctedClock';
 import { useAppSelector, useRuntime } from './useRuntime';
@@ -10,22 +11,31 @@ export function useGetNow(): () => number {
   return useCallback(() => getCorrectedTime(runtime), [runtime]);
 }
 
-/** The corrected time in milliseconds, updated as each minute starts and on return to the app. */
+function isSameMinute(firstMs: number, secondMs: number): boolean {
+  return Math.floor(firstMs / MINUTE_MS) === Math.floor(secondMs / MINUTE_MS);
+}
+
+/** The corrected time in milliseconds. It changes only when the minute does. */
 export function useNow(): number {
   const { clock, appLifecycle } = useServices();
   const clockOffsetMs = useAppSelector(state => state.session.clockOffsetMs);
-  const [deviceTimeMs, setDeviceTimeMs] = useState(() => clock.now());
-  const nowMs = deviceTimeMs + clockOffsetMs;
+  const [nowMs, setNowMs] = useState(() => clock.now() + clockOffsetMs);
 
   useEffect(() => {
-    const updateTime = () => setDeviceTimeMs(clock.now());
-    const cancelTimer = clock.setTimeout(updateTime, MINUTE_MS - (nowMs % MINUTE_MS));
+    let cancelTimer: CancelTimer | undefined;
+    function updateTime() {
+      const timeMs = clock.now() + clockOffsetMs;
+      setNowMs(previousMs => (isSameMinute(previousMs, timeMs) ? previousMs : timeMs));
+      cancelTimer?.();
+      cancelTimer = clock.setTimeout(updateTime, MINUTE_MS - (timeMs % MINUTE_MS));
+    }
+    updateTime();
     const unsubscribe = appLifecycle.subscribe(updateTime);
     return () => {
-      cancelTimer();
+      cancelTimer?.();
       unsubscribe();
     };
-  }, [clock, appLifecycle, nowMs]);
+  }, [clock, appLifecycle, clockOffsetMs]);
 
   return nowMs;
 }

@@ -1,4 +1,4 @@
-import { persistStore } from 'redux-persist';
+import { persistStore, type Persistor } from 'redux-persist';
 import { api } from '../api/generated';
 import type { ApiConnection } from '../api/sendRequest';
 import { lockChanged } from '../redux/session/slice';
@@ -14,6 +14,8 @@ import type { AppContext } from './SyncContext';
 export interface Runtime extends AppContext {
   sessions: SessionManager;
   sessionActions: SessionActions;
+  /** Writes the preferences. */
+  persistor: Persistor;
   /** Resolves once the preferences and any stored session are loaded. */
   ready: Promise<void>;
 }
@@ -83,7 +85,7 @@ function createRuntime(services: RuntimeServices): Runtime {
   });
 
   const sessionActions = createSessionActions(context, sessions, persistor);
-  return { ...context, sessions, sessionActions, ready };
+  return { ...context, sessions, sessionActions, persistor, ready };
 }
 
 const runtimes = new WeakMap<RuntimeServices, Runtime>();

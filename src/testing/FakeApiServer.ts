@@ -28,7 +28,7 @@ export function waitForAbort({ signal }: Pick<FakeRequest, 'signal'>): Promise<n
 }
 
 function parseRequest(input: RequestInfo, init: RequestInit = {}): FakeRequest {
-  const { pathname, searchParams } = new URL(String(input));
+  const { pathname, searchParams } = new URL(typeof input === 'string' ? input : input.url);
   const { method = 'GET' } = init;
   return {
     method,

@@ -33,9 +33,7 @@ export class SyncTestApp {
 
   static async start(options?: TestAppOptions): Promise<SyncTestApp> {
     const { services, server } = await startTestApp(options);
-    const app = new SyncTestApp(services, server);
-    await app.waitUntilBlocked();
-    return app;
+    return new SyncTestApp(services, server);
   }
 
   get runtime() {
@@ -75,9 +73,9 @@ export class SyncTestApp {
     return this.server.requests.filter(request => 'Idempotency-Key' in request.headers);
   }
 
-  /** The fakes use only microtasks, and redux-persist one timer without a delay. */
+  /** The fakes use only microtasks, so one macrotask lets the app run until it must wait. */
   waitUntilBlocked(): Promise<void> {
-    return new Promise(resolve => setTimeout(resolve, 0));
+    return new Promise(resolve => setImmediate(resolve));
   }
 
   async setOnline(isOnline: boolean): Promise<void> {

@@ -68,6 +68,8 @@ export async function startTestApp(options: TestAppOptions = {}) {
 
   const runtime = getRuntime(services);
   await runtime.ready;
+  // Otherwise redux-persist writes the defaults on a real timer, in the middle of the test.
+  await runtime.persistor.flush();
   if (isSignedIn) {
     const workspace = runtime.sessions.getWorkspace();
     await workspace.engine.waitUntilIdle();

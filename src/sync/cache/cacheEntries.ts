@@ -1,6 +1,7 @@
 import type { RecordType } from '../../api/generated';
 import type {
   CacheEntry,
+  ConfirmedRecord,
   ConfirmedRecords,
   RecordKey,
   RecordTables,
@@ -15,7 +16,7 @@ export function createEntries<TType extends RecordType>(
 
 export function listEntries(tables: RecordTables): CacheEntry[] {
   const types = Object.keys(tables) as RecordType[];
-  return types.flatMap(type => createEntries(type, Object.values(tables[type])));
+  return types.flatMap(type => createEntries(type, Object.values<ConfirmedRecord>(tables[type])));
 }
 
 export function getRecordKey({ type, record }: CacheEntry): RecordKey {
