@@ -21,6 +21,7 @@ const assistantMessagePagesApi = api.injectEndpoints({
       }),
       // Each question reloads the conversation, which also shows an answer whose response was lost.
       providesTags: ['assistant'],
+      keepUnusedDataFor: 0,
     }),
   }),
 });
