@@ -29,7 +29,7 @@ func findHeader(rows []Row, fields []Field) headerCandidate {
 	for rowIndex, row := range rows[:min(len(rows), headerSearchRowCount)] {
 		// A partial match is no evidence: the data cell "Turbine 1" contains a synonym too.
 		columnIndexes := map[string]int{}
-		assignColumns(columnIndexes, row.cells, fields, equalsSynonym)
+		assignColumns(columnIndexes, row.cells, fields, exactMatch)
 		candidate := headerCandidate{rowIndex: rowIndex, matchedFieldCount: len(columnIndexes)}
 		for _, cell := range row.cells {
 			if cell != "" {

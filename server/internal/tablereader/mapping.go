@@ -14,6 +14,9 @@ type Field struct {
 	// Synonyms are the headers that files use for the field, most specific first. Case, spacing
 	// and punctuation are ignored.
 	Synonyms []string
+	// ExactSynonyms rank below Synonyms and never match part of a header: "Type" names a
+	// turbine's model, but "Tower type" does not.
+	ExactSynonyms []string
 }
 
 // Mapping assigns a column header to a field name.
@@ -40,8 +43,8 @@ func (err *UnknownColumnError) Error() string {
 // preferred to one that only contains it. A field without a matching header is omitted.
 func (table Table) SuggestMapping(fields []Field) Mapping {
 	columnIndexes := map[string]int{}
-	assignColumns(columnIndexes, table.Headers, fields, equalsSynonym)
-	assignColumns(columnIndexes, table.Headers, fields, containsSynonym)
+	assignColumns(columnIndexes, table.Headers, fields, exactMatch)
+	assignColumns(columnIndexes, table.Headers, fields, partialMatch)
 
 	mapping := make(Mapping, len(columnIndexes))
 	for fieldName, columnIndex := range columnIndexes {
@@ -90,11 +93,16 @@ func (table Table) SampleValues(columnIndex, maxCount int) []string {
 	return values
 }
 
-type wordMatcher func(headerWords, synonymWords []string) bool
+type matchMode int
+
+const (
+	exactMatch matchMode = iota
+	partialMatch
+)
 
 // assignColumns adds to columnIndexes, for each field not yet in it, the first unassigned column
 // that matches the field's earliest matching synonym.
-func assignColumns(columnIndexes map[string]int, headers []string, fields []Field, matches wordMatcher) {
+func assignColumns(columnIndexes map[string]int, headers []string, fields []Field, mode matchMode) {
 	unassignedHeaders := make([][]string, len(headers))
 	for columnIndex, header := range headers {
 		unassignedHeaders[columnIndex] = splitWords(header)
@@ -104,7 +112,11 @@ func assignColumns(columnIndexes map[string]int, headers []string, fields []Fiel
 	}
 
 	for _, field := range fields {
-		for _, synonym := range field.Synonyms {
+		synonyms, matches := field.Synonyms, containsSynonym
+		if mode == exactMatch {
+			synonyms, matches = slices.Concat(field.Synonyms, field.ExactSynonyms), equalsSynonym
+		}
+		for _, synonym := range synonyms {
 			if _, isAssigned := columnIndexes[field.Name]; isAssigned {
 				break
 			}

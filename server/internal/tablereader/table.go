@@ -35,6 +35,8 @@ type Table struct {
 	// Headers has one unique, non-empty name for each column.
 	Headers []string
 	Rows    []Row
+	// IsWorkbook means that numeric cells have a decimal point, whatever the author's locale.
+	IsWorkbook bool
 }
 
 // Row is one non-empty row.
@@ -66,8 +68,8 @@ func Read(source io.Reader, fields []Field) (Table, error) {
 		return Table{}, ErrFileTooLarge
 	}
 
-	readRows := readCSVRows
-	if bytes.HasPrefix(content, zipSignature) {
+	readRows, isWorkbook := readCSVRows, bytes.HasPrefix(content, zipSignature)
+	if isWorkbook {
 		readRows = readWorkbookRows
 	}
 	// One row past the limit is enough to reject the file, so the rest is never parsed.
@@ -84,7 +86,7 @@ func Read(source io.Reader, fields []Field) (Table, error) {
 	if rowCount > MaxRowCount {
 		return Table{}, ErrTooManyRows
 	}
-	return Table{Headers: nameColumns(rows[headerIndex:]), Rows: rows[headerIndex+1:]}, nil
+	return Table{Headers: nameColumns(rows[headerIndex:]), Rows: rows[headerIndex+1:], IsWorkbook: isWorkbook}, nil
 }
 
 // appendRow normalizes cells in place and appends them to rows, unless all are empty.
