@@ -18,11 +18,13 @@ const LAYERS = [
 
 const toSourcePath = directory => `./src/${directory}`;
 
-const layerZones = LAYERS.slice(1).map((directories, index) => ({
-  target: directories.map(toSourcePath),
-  from: LAYERS.slice(0, index + 1)
+const layerZones = LAYERS.slice(0, -1).map((directories, index) => ({
+  from: directories.map(toSourcePath),
+  target: LAYERS.slice(index + 1)
     .flat()
     .map(toSourcePath),
+  // navigation/routes.ts has only types, which every caller of `navigate` needs.
+  except: ['./routes.ts'],
   message: 'Imports point from higher layers to lower ones: see docs/architecture.md.',
 }));
 

@@ -48,5 +48,6 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
+    { name: 'benchmarks', testMatch: 'benchmarks/*.benchmark.ts', timeout: 900_000 },
   ],
 });

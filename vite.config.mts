@@ -15,7 +15,7 @@ export default defineConfig(({ mode }) => ({
   // React Native defines both globals.
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: { entries: '*.html', rolldownOptions: { resolve: { extensions }, moduleTypes } },
   server: { proxy: createServerProxy(`http://${LISTEN_ADDRESS}`) },
   build: {
     outDir: '../.cache/preview',

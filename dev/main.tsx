@@ -2,6 +2,7 @@
 import type { Session } from '../src/api/generated';
 import { App } from '../src/App';
 import { navigationRef } from '../src/navigation/navigationRef';
+import { getRuntime } from '../src/sync/runtime';
 import { storeSession } from '../src/sync/session/sessionStorage';
 import { PhoneSafeArea } from './PhoneSafeArea';
 import { renderPage } from './renderPage';
@@ -24,6 +25,8 @@ if (sessionJson) {
   await storeSession(phone.services, location.origin, JSON.parse(sessionJson) as Session);
   history.replaceState(null, '', location.pathname);
 }
+// The runtime reads the stored session when it is created, so this follows `storeSession`.
+window.previewStore = getRuntime(phone.services).store;
 
 renderPage(
   <PhoneSafeArea>

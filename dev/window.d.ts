@@ -1,4 +1,5 @@
 import type { navigationRef } from '../src/navigation/navigationRef';
+import type { AppStore } from '../src/redux/store';
 import type { PreviewPhone } from './services/createPreviewPhone';
 
 declare global {
@@ -6,5 +7,6 @@ declare global {
   interface Window {
     previewPhone: PreviewPhone;
     previewNavigation: typeof navigationRef;
+    previewStore: AppStore;
   }
 }

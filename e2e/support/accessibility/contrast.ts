@@ -5,6 +5,15 @@ import { FRONT_LAYER_SELECTOR } from '../frontLayer';
 
 const MINIMUM_CONTRAST_RATIO = 4.5;
 
+/** Shadows are removed too: that of a pinned button touches text only as the text scrolls past. */
+const BACKGROUND_ONLY_STYLE = `
+  * {
+    -webkit-text-fill-color: transparent !important;
+    text-decoration: none !important;
+    box-shadow: none !important;
+  }
+  text { fill: none }`;
+
 type Color = [red: number, green: number, blue: number];
 
 interface TextSample {
@@ -63,7 +72,10 @@ function collectTextSamples(frontLayerSelector: string): TextSample[] {
     for (const { text, box } of lines) {
       const y = box.top + box.height / 2;
       for (let x = box.left + 1; x < box.right - 1; x += sampleSpacing) {
-        const isUncovered = document.elementFromPoint(x, y) === element;
+        // Both diagonal neighbours are tested, to stay off the antialiased edge of whatever covers it.
+        const isUncovered = [-1, 1].every(
+          offset => document.elementFromPoint(x + offset, y + 2 * offset) === element,
+        );
         if (isUncovered && opacity > 0.05) {
           samples.push({
             text,
@@ -104,9 +116,7 @@ function calculateContrastRatio({ color, opacity, x, y }: TextSample, image: PNG
  */
 export async function findContrastViolations(page: Page): Promise<string[]> {
   const samples = await page.evaluate(collectTextSamples, FRONT_LAYER_SELECTOR);
-  const style =
-    '* { -webkit-text-fill-color: transparent !important; text-decoration: none !important } text { fill: none }';
-  const background = PNG.sync.read(await page.screenshot({ style }));
+  const background = PNG.sync.read(await page.screenshot({ style: BACKGROUND_ONLY_STYLE }));
 
   const lowestRatios = new Map<string, number>();
   for (const sample of samples) {

@@ -1,6 +1,6 @@
 import { listAppearanceOptions, taskPriorityAppearances } from '../../theme/appearances';
 
-/** The options have no icons, so that all four fit one row of a small phone. */
+/** The options have no icons, so that all four fit one row. */
 export const PRIORITY_OPTIONS = listAppearanceOptions(taskPriorityAppearances).map(
   ({ value, label, tone }) => ({
     value,

@@ -15,7 +15,7 @@ describe('summarizeTask', () => {
     [
       'marks an overdue task',
       createTestTask({ priority: 'high', due_date: '2026-03-09' }),
-      ['High', 'Overdue', 'Due yesterday'],
+      ['Overdue', 'Due yesterday'],
     ],
     [
       'allows 10 minutes to accept urgent work',

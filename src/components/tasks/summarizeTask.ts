@@ -79,7 +79,11 @@ function summarizeStatus(task: LocalTask, context: SummaryContext): TaskSummary 
 /** Returns what a list row shows under the title of `task`. */
 export function summarizeTask(task: LocalTask, context: SummaryContext): TaskSummary {
   const summary = summarizeStatus(task, context);
-  return isOverdue(task, getSiteDate(context.nowMs, context.timezone))
-    ? { ...summary, badges: [...summary.badges, OVERDUE_APPEARANCE] }
-    : summary;
+  if (!isOverdue(task, getSiteDate(context.nowMs, context.timezone))) {
+    return summary;
+  }
+  // "Overdue" replaces a lesser priority, which keeps the summary on one line.
+  const { low, high } = taskPriorityAppearances;
+  const badges = summary.badges.filter(badge => badge !== low && badge !== high);
+  return { ...summary, badges: [...badges, OVERDUE_APPEARANCE] };
 }

@@ -14,6 +14,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { NoMatchesState } from '../../components/ui/NoMatchesState';
 import { SearchField } from '../../components/ui/SearchField';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { useIsNarrowWindow } from '../../components/ui/useIsNarrowWindow';
 import { formatLongDate, getSiteDate } from '../../domain/siteTime';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useClock';
@@ -26,6 +27,7 @@ import { useDispatchBoard } from './useDispatchBoard';
 
 export function DispatchScreen() {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowWindow();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [isSearching, setIsSearching] = useState(false);
   const today = getSiteDate(useNow(), useSiteTimezone(filters.siteId));
@@ -44,7 +46,7 @@ export function DispatchScreen() {
       header={
         <>
           <TabHeader title="Dispatch" overline={formatLongDate(today)}>
-            <SyncBadge />
+            {!isNarrow && <SyncBadge />}
             <IconButton
               icon={isSearching ? X : Search}
               label={isSearching ? 'Close search' : 'Search'}
@@ -63,7 +65,12 @@ export function DispatchScreen() {
               />
             </View>
           )}
-          <DispatchFilterChips filters={filters} today={today} onChange={setFilters} />
+          <DispatchFilterChips
+            filters={filters}
+            today={today}
+            leading={isNarrow && <SyncBadge />}
+            onChange={setFilters}
+          />
         </>
       }
       summary={

@@ -30,10 +30,12 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   }
 
   function renderPlaceholder() {
-    if (user.role !== 'supervisor' && !finding) {
+    // Whoever wrote a change that the server refused must be able to correct it.
+    const isCorrection = task?.syncState === 'failed';
+    if (!isCorrection && user.role !== 'supervisor' && !finding) {
       return <AccessDeniedState message="Only supervisors create and edit tasks." />;
     }
-    if (task && isFinalStatus(task.status)) {
+    if (!isCorrection && task && isFinalStatus(task.status)) {
       return <AccessDeniedState message="This task is finished, so it can no longer be edited." />;
     }
     return autosave.isLoaded ? undefined : <DetailSkeleton />;

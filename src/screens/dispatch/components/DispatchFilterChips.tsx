@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { CalendarDate } from '../../../api/generated';
 import { FilterChip } from '../../../components/FilterChip';
 import {
@@ -14,23 +16,32 @@ import { StatusFilterChip } from './StatusFilterChip';
 interface Props {
   filters: DispatchFilters;
   today: CalendarDate;
+  /** Precedes the chips. */
+  leading?: ReactNode;
   onChange: (filters: DispatchFilters) => void;
 }
 
-export function DispatchFilterChips({ filters, today, onChange }: Props) {
+export function DispatchFilterChips({ filters, today, leading, onChange }: Props) {
   const sites = useSites();
   const listAssignmentOptions = useListAssignmentOptions();
 
+  const hasOneSite = sites.length === 1;
+  const siteChip = (
+    <FilterChip
+      label="Site"
+      clearLabel="All my sites"
+      options={sites.map(site => ({ value: site.id, label: site.name }))}
+      value={hasOneSite ? sites[0]?.id : filters.siteId}
+      // The chosen assignee may not work at the new site.
+      onChange={siteId => onChange({ ...filters, siteId, assignment: {} })}
+    />
+  );
+
+  // With one site, the filters that can narrow the list come first.
   return (
     <ChipRow>
-      <FilterChip
-        label="Site"
-        clearLabel="All my sites"
-        options={sites.map(site => ({ value: site.id, label: site.name }))}
-        value={sites.length === 1 ? sites[0]?.id : filters.siteId}
-        // The chosen assignee may not work at the new site.
-        onChange={siteId => onChange({ ...filters, siteId, assignment: {} })}
-      />
+      {leading}
+      {!hasOneSite && siteChip}
       <StatusFilterChip
         values={filters.statuses}
         onChange={statuses => onChange({ ...filters, statuses })}
@@ -47,6 +58,7 @@ export function DispatchFilterChips({ filters, today, onChange }: Props) {
         today={today}
         onChange={due => onChange({ ...filters, due })}
       />
+      {hasOneSite && siteChip}
     </ChipRow>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
+import { PastFixesCard } from '../../../components/pastFixes/PastFixesCard';
 import { RecordSyncNotice } from '../../../components/RecordSyncNotice';
 import { BarHeader } from '../../../components/ui/BarHeader';
 import { ScrollPage } from '../../../components/ui/ScrollPage';
-import { listAllowedTransitions } from '../../../domain/taskTransitions';
+import { isFinalStatus, listAllowedTransitions } from '../../../domain/taskTransitions';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { useCurrentUser } from '../../../hooks/useSession';
 import type { LocalTask } from '../../../redux/records/types';
@@ -45,6 +46,9 @@ export function TaskDetail({ task }: Props) {
         <TaskTurbineCard task={task} />
         {task.source_inspection_id && task.source_item_key && (
           <FollowUpSource inspectionId={task.source_inspection_id} itemKey={task.source_item_key} />
+        )}
+        {!isFinalStatus(task.status) && (
+          <PastFixesCard turbineId={task.turbine_id} errorCodes={task.error_codes} />
         )}
         <TaskFacts task={task} />
         <LinkedRecordList task={task} />

@@ -12,6 +12,7 @@ import { Card } from '../../../components/ui/Card';
 import { FormChoiceGroup } from '../../../components/ui/FormChoiceGroup';
 import { FormSelectField } from '../../../components/ui/FormSelectField';
 import { FormTextField } from '../../../components/ui/FormTextField';
+import { useIsNarrowWindow } from '../../../components/ui/useIsNarrowWindow';
 import { getSiteDate } from '../../../domain/siteTime';
 import { useNow } from '../../../hooks/useClock';
 import { useGetTimezone } from '../../../hooks/useGetTimezone';
@@ -31,6 +32,7 @@ interface Props {
 export function TaskDispatchFields({ form, fixedSiteId, isFollowUp }: Props) {
   const { control, getValues, setValue } = form;
   const user = useCurrentUser();
+  const isNarrow = useIsNarrowWindow();
   const nowMs = useNow();
   const getTimezone = useGetTimezone();
   const { turbines } = useReferenceLookup();
@@ -82,6 +84,7 @@ export function TaskDispatchFields({ form, fixedSiteId, isFollowUp }: Props) {
         name="priority"
         label="Priority"
         options={PRIORITY_OPTIONS}
+        columnCount={isNarrow ? 2 : 4}
       />
       {user.role === 'supervisor' && (
         <FormSelectField
