@@ -1,4 +1,4 @@
-import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App';
 import { HOUR_MS, MINUTE_MS } from './domain/siteTime';
@@ -9,6 +9,7 @@ import {
   TEST_SERVER_URL,
   type TestAppOptions,
 } from './testing/startTestApp';
+import { enterText, pressControl } from './testing/userActions';
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -29,25 +30,17 @@ async function renderApp(options?: TestAppOptions) {
   return app;
 }
 
-function pressControl(name: string, role = 'button') {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
-}
-
-function fillField(label: string, text: string) {
-  return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
 async function openSignIn() {
   const app = await renderApp({ isSignedIn: false });
   app.server.respond('GET /healthz', { service: 'uptower' });
-  await fillField('Server address', TEST_SERVER_URL);
+  await enterText('Server address', TEST_SERVER_URL);
   await pressControl('Continue');
   return app;
 }
 
 async function submitCredentials() {
-  await fillField('Email', ' callum@example.com ');
-  await fillField('Password', 'correct horse');
+  await enterText('Email', ' callum@example.com ');
+  await enterText('Password', 'correct horse');
   await pressControl('Sign in');
 }
 
@@ -62,7 +55,7 @@ describe('signing in', () => {
   it('does not contact an http server from a release build', async () => {
     const { server } = await renderApp({ isSignedIn: false });
 
-    await fillField('Server address', 'http://uptower.test');
+    await enterText('Server address', 'http://uptower.test');
     await pressControl('Continue');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/https address/);
@@ -100,7 +93,7 @@ describe('signing in', () => {
     await submitCredentials();
     await screen.findByText('Enter your code');
 
-    await fillField('6-digit code', '123 456');
+    await enterText('6-digit code', '123 456');
 
     expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
     expect(server.listRequests('POST /auth/2fa/verify')).toMatchObject([
@@ -111,7 +104,7 @@ describe('signing in', () => {
   it('refers to the supervisor when the server sends no reset mail', async () => {
     const { server } = await openSignIn();
     server.respond('POST /auth/password-reset', { mail_enabled: false });
-    await fillField('Email', 'callum@example.com');
+    await enterText('Email', 'callum@example.com');
 
     await pressControl('Forgot password?');
     await pressControl('Send code');
@@ -125,8 +118,8 @@ describe('signing in', () => {
     server.respond('POST /auth/2fa/enrol', ENROLMENT);
 
     await pressControl('I have an invitation code');
-    await fillField('Invitation code', 'ABCD-EFGH-IJKL-MNOP');
-    await fillField('New password', 'three blades turning');
+    await enterText('Invitation code', 'ABCD-EFGH-IJKL-MNOP');
+    await enterText('New password', 'three blades turning');
     await pressControl('Set password');
 
     expect(await screen.findByLabelText('Authenticator QR code')).toBeOnTheScreen();
@@ -193,8 +186,8 @@ describe('Profile', () => {
     });
 
     await pressControl('Change password');
-    await fillField('Current password', 'wrong');
-    await fillField('New password', 'three blades turning');
+    await enterText('Current password', 'wrong');
+    await enterText('New password', 'three blades turning');
     await pressControl('Save password');
 
     expect(await screen.findByHintText(/correct/)).toBe(screen.getByLabelText('Current password'));
@@ -205,8 +198,8 @@ describe('Profile', () => {
     server.respond('POST /auth/2fa/reset');
 
     await pressControl('Reset 2FA');
-    await fillField('Password', 'correct horse');
-    await fillField('6-digit code', '123456');
+    await enterText('Password', 'correct horse');
+    await enterText('6-digit code', '123456');
     await pressControl('Reset and sign out');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();

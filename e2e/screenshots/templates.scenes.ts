@@ -40,3 +40,15 @@ test('the first template', async ({ openPhone, capture }) => {
   await phone.tap('Done');
   await capture(phone, 'item-errors');
 });
+
+test('templates that fail to load', async ({ openPhone, capture }) => {
+  const phone = await openPhone(ACCOUNTS.supervisor);
+  await phone.failRequests('/templates');
+  await phone.navigate('Templates');
+  await expect(phone.getByText('Drafts couldn’t be loaded')).toBeVisible();
+  await capture(phone, 'list-error');
+  await phone.fill('Search templates', 'crane');
+  await capture(phone, 'no-matches');
+  await phone.navigate('TemplateDetail', { templateId: 'unknown' });
+  await capture(phone, 'detail-error');
+});

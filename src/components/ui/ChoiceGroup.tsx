@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -7,6 +7,9 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
 import type { Option } from './option';
 import { Touchable } from './Touchable';
+
+/** At the default text size. Larger text gets fewer columns, so that no label breaks mid-word. */
+const MIN_COLUMN_WIDTH = 80;
 
 export interface ChoiceGroupProps<Value extends string> extends FieldProps {
   /** The selected option is filled with its `tone`. */
@@ -27,8 +30,10 @@ export function ChoiceGroup<Value extends string>({
 }: ChoiceGroupProps<Value>) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const maxColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
   // With the gaps, one more column of this width does not fit; `flexGrow` fills the remainder.
-  const flexBasis = `${100 / (columnCount + 1)}%` as const;
+  const flexBasis = `${100 / (Math.min(columnCount, maxColumnCount) + 1)}%` as const;
   return (
     <FieldFrame {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={styles.group}>

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const MAX_DISPLAYED_COUNT = 99;
+const ICON_COLORS = { surface: 'text', plain: 'textSecondary', primary: 'onSolid' } as const;
 
 interface Props {
   icon: LucideIcon;
@@ -36,7 +37,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant]]}
     >
-      <Icon icon={icon} color={variant === 'primary' ? 'onSolid' : 'text'} />
+      <Icon icon={icon} color={ICON_COLORS[variant]} />
       {count > 0 && (
         <View style={styles.count}>
           <AppText variant="caption" color="onSolid" allowFontScaling={false}>

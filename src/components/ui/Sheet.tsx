@@ -133,5 +133,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
 }));

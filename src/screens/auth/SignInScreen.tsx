@@ -35,7 +35,7 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
   });
 
   return (
-    <WelcomePage subtitle="Sign in to see today’s work">
+    <WelcomePage subtitle="Sign in to see today’s work" contentHeight={600}>
       {formError ? <Banner tone="danger" message={formError} /> : null}
       {endReason && !formError && (
         <Banner tone="warning" message={SESSION_END_MESSAGES[endReason]} />

@@ -1,5 +1,6 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { useSessionActions } from '../../hooks/useSession';
@@ -23,8 +24,17 @@ export function UnlockScreen() {
       {hasFailed && (
         <Banner tone="warning" message="Still locked. Try again, or sign in with your password." />
       )}
-      <Button icon={FingerprintPattern} label="Unlock" onPress={promptForUnlock} />
+      <Button
+        icon={FingerprintPattern}
+        label="Unlock"
+        onPress={promptForUnlock}
+        style={styles.firstAction}
+      />
       <Button variant="secondary" label="Use password" onPress={beginReauthentication} />
     </WelcomePage>
   );
 }
+
+const styles = StyleSheet.create({
+  firstAction: { marginTop: 'auto' },
+});

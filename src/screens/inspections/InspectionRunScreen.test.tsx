@@ -1,8 +1,8 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import type { ChecklistTemplate } from '../../api/generated';
 import * as appTextModule from '../../components/ui/AppText';
-import { RootStack } from '../../navigation/RootStack';
+import { inspectionScreens } from '../../navigation/groups/inspections';
 import { createNumberedTemplate } from '../../testing/checklistFixtures';
 import {
   createTestInspection,
@@ -11,9 +11,9 @@ import {
   TEST_SUPERVISOR_ID,
   TEST_TEMPLATE_ID,
 } from '../../testing/factories';
-import { renderWithServices } from '../../testing/renderWithServices';
+import { renderRoute } from '../../testing/renderRoute';
 import type { TestAppOptions } from '../../testing/startTestApp';
-import { InspectionRunScreen } from './InspectionRunScreen';
+import { pressControl } from '../../testing/userActions';
 import type { InspectionRoutes } from './routes';
 
 // Every visible part of the screen contains text, so this records which parts render.
@@ -27,14 +27,9 @@ function renderRun(
   params?: InspectionRoutes['InspectionRun'],
 ) {
   const task = createTestTask({ status: 'in_progress', template_version_id: template.id });
-  return renderWithServices(
-    <RootStack.Navigator screenOptions={{ headerShown: false }}>
-      <RootStack.Screen
-        name="InspectionRun"
-        component={InspectionRunScreen}
-        initialParams={params ?? { taskId: task.id }}
-      />
-    </RootStack.Navigator>,
+  return renderRoute(
+    inspectionScreens,
+    { name: 'InspectionRun', params: params ?? { taskId: task.id } },
     {
       referenceData: { templates: [template] },
       records: { task: [task], ...records },
@@ -53,10 +48,6 @@ function answerItem(itemNumber: number, name: string) {
 
 function fillItemField(itemNumber: number, label: string, text: string) {
   return fireEventAsync.changeText(getItem(itemNumber).getByLabelText(label), text);
-}
-
-function pressButton(name: string) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 it.each([150, 1500])(
@@ -118,7 +109,7 @@ describe('a reading', () => {
     await fillItemField(1, 'Reading', '1.2.3');
     await answerItem(1, 'Pass');
 
-    await pressButton('Finish');
+    await pressControl('Finish');
 
     expect(getItem(1).getByRole('alert')).toHaveTextContent('Enter a number, such as 2.4');
     expect(screen.queryByText('Submit inspection')).toBeNull();
@@ -129,7 +120,7 @@ describe('a reading', () => {
     await fireEventAsync(screen.getByLabelText('Reading'), 'focus');
     await fillItemField(1, 'Reading', '4');
 
-    await pressButton('Change sign');
+    await pressControl('Change sign');
 
     expect(screen.getByLabelText('Reading')).toHaveDisplayValue('-4');
   });
@@ -167,8 +158,8 @@ it('lists failed items first once submitted', async () => {
   await answerItem(2, 'Fail');
   await fillItemField(2, 'What did you find?', 'Pads worn');
 
-  await pressButton('Finish');
-  await pressButton('Submit inspection');
+  await pressControl('Finish');
+  await pressControl('Submit inspection');
 
   expect(screen.getAllByText(/^Check \d$/)[0]).toHaveTextContent('Check 2');
   expect(screen.queryAllByRole('radio')).toEqual([]);
@@ -181,4 +172,28 @@ it('shows a colleague’s draft read-only', async () => {
 
   expect(screen.getByText('Check 1')).toBeOnTheScreen();
   expect(screen.queryAllByRole('radio')).toEqual([]);
+});
+
+it('reopens a submission that the server refused', async () => {
+  const { server, services } = await renderRun(createNumberedTemplate(1));
+  server.refuse('POST /inspections', { status: 422 });
+  await answerItem(1, 'Pass');
+  await pressControl('Finish');
+  await pressControl('Submit inspection');
+
+  await act(async () => services.connectivity.setOnline(true));
+
+  expect(await screen.findByRole('radio', { name: 'Pass' })).toBeChecked();
+  expect(screen.getByText(/Not synced yet/)).toBeOnTheScreen();
+});
+
+it('queues nothing for a draft that is deleted before it syncs', async () => {
+  const { store } = await renderRun(createNumberedTemplate(1));
+  await answerItem(1, 'Pass');
+
+  await pressControl('Sections');
+  await pressControl('Delete this draft');
+  await pressControl('Delete draft');
+
+  expect(store.getState().outbox).toEqual([]);
 });

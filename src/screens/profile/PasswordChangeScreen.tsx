@@ -20,7 +20,9 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange
     sendRequest: async passwordChangeInput => {
       await changePassword({ passwordChangeInput }).unwrap();
       showToast('Password changed');
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   });
 

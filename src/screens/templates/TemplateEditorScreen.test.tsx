@@ -1,10 +1,11 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { ChecklistTemplate, TemplateCreate } from '../../api/generated';
 import { templateScreens } from '../../navigation/groups/templates';
 import { RootStack } from '../../navigation/RootStack';
 import { createTestTemplate, createTestUser } from '../../testing/factories';
 import { FakeApiServer, type FakeRequest } from '../../testing/FakeApiServer';
 import { renderWithServices } from '../../testing/renderWithServices';
+import { enterText, pressControl } from '../../testing/userActions';
 
 const publishedVersion = createTestTemplate();
 const navigator = (
@@ -12,14 +13,6 @@ const navigator = (
     {templateScreens}
   </RootStack.Navigator>
 );
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
-
-async function fillField(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
 
 /** The server lists one version per page, so every test also follows the cursor. */
 async function renderTemplates(versions: ChecklistTemplate[] = [publishedVersion]) {
@@ -56,10 +49,10 @@ it('publishes edited and reordered items as a new version with the same keys', a
   const { server } = await openEditor();
 
   await pressControl('Brake pad wear');
-  await fillField('What to check', 'Brake pad thickness');
+  await enterText('What to check', 'Brake pad thickness');
   await pressControl('Ask for a reading', 'switch');
-  await fillField('Minimum', '2,5');
-  await fillField('Unit', 'mm');
+  await enterText('Minimum', '2,5');
+  await enterText('Unit', 'mm');
   await pressControl('Done');
   await pressControl('Reorder');
   await pressControl('Move Brake pad thickness up');
@@ -86,8 +79,8 @@ it('rejects a maximum below the minimum', async () => {
 
   await pressControl('Brake pad wear');
   await pressControl('Ask for a reading', 'switch');
-  await fillField('Minimum', '5');
-  await fillField('Maximum', '2');
+  await enterText('Minimum', '5');
+  await enterText('Maximum', '2');
   await pressControl('Done');
 
   expect(await screen.findByText('Can’t be below the minimum')).toBeOnTheScreen();
@@ -107,7 +100,7 @@ it('does not publish a template without a name or items', async () => {
 it('keeps an item whose sheet and editor were dismissed without saving', async () => {
   await openEditor();
   await pressControl('Add item to Nacelle');
-  await fillField('What to check', 'Hoist chain');
+  await enterText('What to check', 'Hoist chain');
   await pressControl('Dismiss');
   await pressControl('Close');
 
@@ -123,7 +116,7 @@ it('updates the draft that a save with a lost response created', async () => {
     versions.push(createTestTemplate({ version: 2, ...(body as TemplateCreate) }));
     throw new TypeError('connection reset');
   });
-  await fillField('Name', 'Annual service');
+  await enterText('Name', 'Annual service');
   await pressControl('Save draft');
   await screen.findByText(/Could not reach the server/);
 

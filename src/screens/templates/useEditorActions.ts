@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useErrorToast } from '../../components/sync/useErrorToast';
 import type { ChecklistTemplate } from '../../api/generated';
 import { useToast } from '../../components/ui/useToast';
@@ -23,6 +24,7 @@ export function useEditorActions(
   const [activeIntent, setActiveIntent] = useState<SaveIntent>();
 
   async function saveAndLeave(intent: SaveIntent) {
+    Keyboard.dismiss();
     setActiveIntent(intent);
     try {
       const { name, sections } = edits.content;
@@ -34,6 +36,9 @@ export function useEditorActions(
       void edits.clearEdits();
       void refresh();
       showToast(version.published ? `Version ${version.version} published` : 'Draft saved');
+      if (!navigation.isFocused()) {
+        return;
+      }
       if (intent === 'import') {
         navigation.replace('Import', { kind: 'checklistItems', templateVersionId: version.id });
       } else {

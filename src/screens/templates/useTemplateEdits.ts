@@ -40,7 +40,7 @@ export function useTemplateEdits(
   function changeContent(changes: Partial<TemplateContent>) {
     const changedEdits = { ...edits, content: { ...edits.content, ...changes } };
     setVisitEdits(changedEdits);
-    autosave.save(changedEdits);
+    void autosave.save(changedEdits);
   }
 
   function clearEdits() {

@@ -46,7 +46,7 @@ export function AuthenticatorSetup({ enrolment }: Props) {
       </View>
       <View style={styles.secret}>
         <AppText variant="secondary">Or press and hold to copy the key</AppText>
-        <AppText selectable variant="label" align="center">
+        <AppText selectable variant="label" align="center" style={styles.secretText}>
           {enrolment.secret.replace(/(.{4})(?=.)/g, '$1 ')}
         </AppText>
       </View>
@@ -62,6 +62,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.onMedia,
   },
+  // Two lines of four groups.
+  secretText: { maxWidth: 196 },
   secret: {
     alignItems: 'center',
     gap: spacing.xs,

@@ -6,20 +6,21 @@ import { useIsKeyboardVisible } from '../../../components/ui/useIsKeyboardVisibl
 import { WindFarmIllustration } from '../../../components/ui/WindFarmIllustration';
 import { spacing } from '../../../theme/metrics';
 
-const FORM_HEIGHT = 600;
 const MIN_ILLUSTRATION_HEIGHT = 96;
 const MAX_ILLUSTRATION_HEIGHT = 260;
 
 interface Props {
   /** The line under the app's name. */
   subtitle: string;
+  /** The approximate height of everything but the illustration. */
+  contentHeight?: number;
   children: ReactNode;
 }
 
 /** The illustration gives way to the form on a short phone and while the keyboard is open. */
-export function WelcomePage({ subtitle, children }: Props) {
+export function WelcomePage({ subtitle, contentHeight = 440, children }: Props) {
   const isKeyboardVisible = useIsKeyboardVisible();
-  const freeHeight = useWindowDimensions().height - FORM_HEIGHT;
+  const freeHeight = useWindowDimensions().height - contentHeight;
   const illustrationHeight = Math.min(
     Math.max(freeHeight, MIN_ILLUSTRATION_HEIGHT),
     MAX_ILLUSTRATION_HEIGHT,

@@ -9,6 +9,7 @@ import type { InspectionProps } from '../components/InspectionLoader';
 import { useCanEditInspection } from '../useCanEditInspection';
 import { listDetailRows, type DetailRow } from './detailRows';
 import { FollowUps } from './FollowUps';
+import { InspectionFacts } from './InspectionFacts';
 import { InspectionSummary } from './InspectionSummary';
 import { ResultCard } from './ResultCard';
 import { useFollowUpTasks } from './useFollowUpTasks';
@@ -24,6 +25,9 @@ export function InspectionDetail({ inspection, template }: InspectionProps) {
   );
 
   function renderRow({ item: row }: { item: DetailRow }) {
+    if (row.kind === 'facts') {
+      return <InspectionFacts inspection={inspection} />;
+    }
     if (row.kind === 'heading') {
       return <SectionHeading title={row.title} count={row.count} />;
     }
@@ -55,7 +59,7 @@ export function InspectionDetail({ inspection, template }: InspectionProps) {
       }
       data={rows}
       keyExtractor={(row, index) =>
-        row.kind === 'heading' ? `heading:${index}` : `item:${row.item.key}`
+        'item' in row ? `item:${row.item.key}` : `${row.kind}:${index}`
       }
       getItemType={row => row.kind}
       ListHeaderComponent={<InspectionSummary inspection={inspection} template={template} />}

@@ -11,7 +11,6 @@ import { spacing } from '../../../theme/metrics';
 import { FailedCountBadge } from '../components/FailedCountBadge';
 import type { InspectionProps } from '../components/InspectionLoader';
 import { ResultCounts } from '../components/ResultCounts';
-import { InspectionFacts } from './InspectionFacts';
 
 export function InspectionSummary({ inspection, template }: InspectionProps) {
   const counts = countResults(inspection.results);
@@ -30,7 +29,6 @@ export function InspectionSummary({ inspection, template }: InspectionProps) {
       <Card>
         <ResultCounts counts={counts} itemCount={countChecklistItems(template.sections)} />
       </Card>
-      <InspectionFacts inspection={inspection} />
     </View>
   );
 }

@@ -7,13 +7,14 @@ export interface ResultRow {
   itemResult?: InspectionItemResult;
 }
 
-export type DetailRow = ResultRow | { kind: 'heading'; title: string; count: number };
+export type DetailRow =
+  ResultRow | { kind: 'facts' } | { kind: 'heading'; title: string; count: number };
 
 function prependHeading(title: string, rows: ResultRow[]): DetailRow[] {
   return rows.length === 0 ? [] : [{ kind: 'heading', title, count: rows.length }, ...rows];
 }
 
-/** Lists the failed items first, then the others under their sections. */
+/** Lists the failed items first, then who inspected and when, then the other items under their sections. */
 export function listDetailRows(
   sections: readonly ChecklistSection[],
   results: readonly InspectionItemResult[],
@@ -38,5 +39,5 @@ export function listDetailRows(
       rows.filter(row => row.kind === 'result'),
     ),
   );
-  return [...prependHeading('Failed items', failedRows), ...otherRows];
+  return [...prependHeading('Failed items', failedRows), { kind: 'facts' }, ...otherRows];
 }

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useMemo, useRef } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import type { ChecklistItem, ChecklistSection } from '../../../api/generated';
 import { ListPage } from '../../../components/ui/ListPage';
 import { spacing } from '../../../theme/metrics';
@@ -26,6 +26,9 @@ export const ChecklistPage = memo(function ChecklistPage({ store }: RunProps) {
     [store],
   );
 
+  // A resumed run opens one row earlier, which shows the last answer or the section's heading.
+  const [resumeItem] = useState(() => store.findResumeItem());
+
   function scrollToRow(row: Row) {
     const list = listRef.current;
     const index = rows.indexOf(row);
@@ -42,6 +45,7 @@ export const ChecklistPage = memo(function ChecklistPage({ store }: RunProps) {
       header={<RunHeader store={store} onSelectSection={scrollToRow} />}
       footer={<RunActions store={store} onRevealItem={scrollToRow} />}
       data={rows}
+      initialScrollIndex={resumeItem && rows.indexOf(resumeItem) - 1}
       keyExtractor={(row, index) => (isItem(row) ? `item:${row.key}` : `section:${index}`)}
       getItemType={row => (isItem(row) ? 'item' : 'section')}
       ListHeaderComponent={<HandoverNotice inspection={store.inspection} />}

@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useErrorToast } from '../../../components/sync/useErrorToast';
 import type { ChecklistItem } from '../../../api/generated';
 import { ActionBar } from '../../../components/ui/ActionBar';
@@ -25,18 +25,16 @@ export function RunActions({ store, onRevealItem }: Props) {
     Keyboard.dismiss();
     if (item) {
       onRevealItem(item);
+      AccessibilityInfo.announceForAccessibility(`Still to complete: ${item.text}`);
     }
   }
 
   function finishInspection() {
     const invalidItems = store.rejectInvalidItems();
     revealItem(invalidItems[0]);
-    if (invalidItems.length > 0) {
-      showToast(`${formatCount(invalidItems.length, 'item needs', 'items need')} attention first`, {
-        tone: 'warning',
-      });
-    } else {
-      setIsSummaryOpen(true);
+    setIsSummaryOpen(invalidItems.length === 0);
+    if (invalidItems.length > 1) {
+      showToast(`${formatCount(invalidItems.length, 'item')} need attention`, { tone: 'warning' });
     }
   }
 

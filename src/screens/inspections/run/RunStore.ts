@@ -135,6 +135,16 @@ export class RunStore {
     return this.saveResults('submitted', [...this.editedKeys]);
   }
 
+  /** Returns the first open item after the inspector's furthest own answer, if they have any. */
+  findResumeItem(): ChecklistItem | undefined {
+    const lastIndex = this.items
+      .map(item => this.isAnswered(item) && !this.getAnswer(item.key)?.colleagueId)
+      .lastIndexOf(true);
+    return lastIndex < 0
+      ? undefined
+      : this.items.slice(lastIndex).find(item => !this.isAnswered(item));
+  }
+
   /** Makes "Next unanswered" continue from the start of a section. */
   moveCursorToSection(sectionIndex: number): void {
     this.cursorKey = listChecklistItems(this.template.sections.slice(0, sectionIndex)).at(-1)?.key;

@@ -2,6 +2,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState } from 'react';
 import type { InspectionCreate } from '../../../api/generated';
 import { TurbineField } from '../../../components/TurbineField';
+import { Card } from '../../../components/ui/Card';
 import { CardRow } from '../../../components/ui/CardRow';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconTile } from '../../../components/ui/IconTile';
@@ -46,12 +47,14 @@ export function ChecklistChooser({
 
   return (
     <>
-      <TurbineField
-        value={turbineId}
-        onChange={setTurbineId}
-        disabled={isTurbineFixed}
-        error={isStartAttempted && !turbineId ? 'Choose a turbine' : undefined}
-      />
+      <Card>
+        <TurbineField
+          value={turbineId}
+          onChange={setTurbineId}
+          disabled={isTurbineFixed}
+          error={isStartAttempted && !turbineId ? 'Choose a turbine' : undefined}
+        />
+      </Card>
       {matchingDrafts.length > 0 && (
         <SectionHeading title="Continue" count={matchingDrafts.length} />
       )}

@@ -33,7 +33,7 @@ export function EditorFields({ edits, errors }: Props) {
       <Card>
         <TextField
           label="Name"
-          placeholder="6-month service"
+          placeholder="Such as Annual service"
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="done"
           value={edits.content.name}

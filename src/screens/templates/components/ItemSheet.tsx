@@ -49,7 +49,7 @@ export function ItemSheet({ visible, item, sectionIndex, sections, onSave, onClo
         control={control}
         name="text"
         label="What to check"
-        placeholder="Hoses and fittings free of leaks"
+        placeholder="Such as Hoses free of leaks"
         maxLength={MAX_ITEM_TEXT_LENGTH}
         autoFocus={isNew}
         multiline
@@ -87,18 +87,18 @@ export function ItemSheet({ visible, item, sectionIndex, sections, onSave, onClo
               keyboardType={LIMIT_KEYBOARD}
             />
           </View>
-          <View style={styles.limit}>
-            <FormTextField
-              control={control}
-              name="unit"
-              label="Unit"
-              placeholder="bar"
-              maxLength={MAX_UNIT_LENGTH}
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
-          </View>
         </View>
+      )}
+      {hasReading.value && (
+        <FormTextField
+          control={control}
+          name="unit"
+          label="Unit"
+          placeholder="Such as bar or mm"
+          maxLength={MAX_UNIT_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
       )}
       {!isNew && sections.length > 1 && (
         <FormSelectField

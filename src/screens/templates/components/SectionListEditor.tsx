@@ -15,7 +15,7 @@ import type { PageSlots } from '../../../components/ui/Page';
 import { useSheetTarget } from '../../../components/ui/useSheetTarget';
 import { createId } from '../../../domain/createId';
 import { formatCount } from '../../../domain/formatCount';
-import { spacing } from '../../../theme/metrics';
+import { opacities, spacing } from '../../../theme/metrics';
 import {
   moveItem,
   moveSection,
@@ -42,12 +42,14 @@ interface Props extends PageSlots {
   sections: ChecklistSection[];
   onChange: (sections: ChecklistSection[]) => void;
   listRef: RefObject<FlashListRef<TemplateRow> | null>;
+  /** Set during a save, whose success would discard any change made meanwhile. */
+  disabled: boolean;
   /** Shown above the first section. */
   children: ReactNode;
 }
 
 /** The page that adds, edits, reorders and removes sections and items. */
-export function SectionListEditor({ sections, onChange, children, ...pageProps }: Props) {
+export function SectionListEditor({ sections, onChange, disabled, children, ...pageProps }: Props) {
   const rows = useMemo(() => listTemplateRows(sections), [sections]);
   const [isReordering, setIsReordering] = useState(false);
   const itemSheet = useSheetTarget<{ sectionIndex: number; item: ChecklistItem }>();
@@ -123,6 +125,7 @@ export function SectionListEditor({ sections, onChange, children, ...pageProps }
     <>
       <ListPage
         {...pageProps}
+        style={disabled ? styles.disabled : undefined}
         data={rows}
         keyExtractor={getTemplateRowKey}
         getItemType={row => row.kind}
@@ -181,6 +184,7 @@ export function SectionListEditor({ sections, onChange, children, ...pageProps }
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: opacities.disabled, pointerEvents: 'none' },
   listHeader: { gap: spacing.md },
   toolbar: { justifyContent: 'space-between' },
   listFooter: { marginTop: spacing.md },

@@ -37,7 +37,7 @@ export function SectionSheet({ visible, sectionIndex, title, onSave, onClose }: 
         control={control}
         name="title"
         label="Section title"
-        placeholder="Gearbox"
+        placeholder="Such as Gearbox"
         maxLength={MAX_NAME_LENGTH}
         autoFocus
         returnKeyType="done"

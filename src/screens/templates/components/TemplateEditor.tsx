@@ -73,6 +73,7 @@ export function TemplateEditor({ edits, latestVersion }: Props) {
     <>
       <SectionListEditor
         listRef={listRef}
+        disabled={isSaving}
         sections={edits.content.sections}
         onChange={sections => edits.changeContent({ sections })}
         header={
