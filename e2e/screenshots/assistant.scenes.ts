@@ -23,7 +23,7 @@ test('conversation', async ({ openPhone, server, capture }) => {
   await phone.tap('What keeps failing here?');
   await capture(phone, 'waiting');
   await releaseAnswer();
-  await phone.getByText(/5 reports on T-07/).waitFor();
+  await phone.getByText(/: 5 reports/).waitFor();
   await capture(phone, 'answer');
   await askQuestion(phone, 'What fixed it?');
   await phone.getControl(/more record/).waitFor();

@@ -5,6 +5,7 @@ package seed
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"slices"
 	"time"
 
@@ -12,7 +13,9 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"uptower/internal/changetracking"
+	"uptower/internal/mail"
 	"uptower/internal/secret"
+	"uptower/internal/task"
 )
 
 // step is one write of the seed.
@@ -54,6 +57,10 @@ func Load(ctx context.Context, pool *pgxpool.Pool, keys *secret.Keys, accountsPa
 	planHarrowFell(harrowFell)
 	planCoyoteBluff(coyoteBluff)
 	if err := runSteps(ctx, pool, slices.Concat(harrowFell.steps, coyoteBluff.steps)); err != nil {
+		return err
+	}
+	// The job would otherwise alert the supervisors a few seconds after every first start.
+	if err := task.EscalateUnaccepted(ctx, pool, mail.NewQueue(nil, keys, slog.Default()), now); err != nil {
 		return err
 	}
 	_, err = pool.Exec(ctx, `UPDATE notifications SET read_at = created_at WHERE created_at < $1`, now.Add(-time.Hour))

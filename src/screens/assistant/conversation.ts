@@ -7,11 +7,14 @@ export interface Exchange {
 }
 
 export interface AnswerLine {
+  /** The date or name that starts a list item, with its colon. Otherwise empty. */
+  label: string;
   text: string;
   isListItem: boolean;
 }
 
-const LIST_MARKER = '• ';
+const LIST_ITEM_PATTERN = /^• ([^:“]*:(?= ))?(.*)$/;
+const WORD_JOINER = '\u2060';
 
 /** Takes messages newest first, as the server lists them, and returns exchanges oldest first. */
 export function pairMessages(messages: AssistantMessage[]): Exchange[] {
@@ -27,13 +30,16 @@ export function pairMessages(messages: AssistantMessage[]): Exchange[] {
 export function parseAnswer(text: string): { heading?: string; paragraphs: AnswerLine[][] } {
   const blocks = text.trim().split(/\n\s*\n/);
   const heading = blocks.length > 1 ? blocks.shift() : undefined;
-  const paragraphs = blocks.map(block =>
-    block.split('\n').map(line => {
-      const isListItem = line.startsWith(LIST_MARKER);
-      return { text: isListItem ? line.slice(LIST_MARKER.length) : line, isListItem };
-    }),
-  );
-  return { heading, paragraphs };
+  return {
+    // Keeps "T-07" on one line. The paragraphs can be copied, so their text stays as it is.
+    heading: heading?.replace(/-(?=\d)/g, `-${WORD_JOINER}`),
+    paragraphs: blocks.map(block => block.split('\n').map(parseLine)),
+  };
+}
+
+function parseLine(line: string): AnswerLine {
+  const match = LIST_ITEM_PATTERN.exec(line);
+  return { label: match?.[1] ?? '', text: match?.[2] ?? line, isListItem: match !== null };
 }
 
 /** Offers the questions that follow from the latest exchange, without repeating it. */

@@ -86,7 +86,7 @@ export function ErrorCodesScreen({ navigation }: ScreenProps<'ErrorCodes'>) {
       )}
       ListEmptyComponent={
         catalogue.definitions.length > 0 ? (
-          <NoMatchesState onClear={() => setSearchText('')} />
+          <NoMatchesState message="Try another code or word." onClear={() => setSearchText('')} />
         ) : (
           <EmptyState
             icon={Hash}

@@ -40,12 +40,18 @@ func (c *composition) describeRecurringFaults() {
 	} else {
 		c.quoteLatestFixes(topFault.Reports.NewestIDs)
 	}
+	c.addFaultList("Next most reported:", c.Faults[1:])
+}
+
+func (c *composition) addFaultList(introduction string, faults []retrieval.Fault) {
 	var lines []string
-	for _, fault := range c.Faults[1:] {
-		c.citeRecord(fault.Reports.NewestIDs[0])
+	for _, fault := range faults {
+		for _, id := range fault.Reports.NewestIDs {
+			c.citeRecord(id)
+		}
 		lines = append(lines, c.formatFaultName(fault)+": "+formatCount(fault.Reports.Count, "report"))
 	}
-	c.addList("Next most reported:", lines)
+	c.addList(introduction, lines)
 }
 
 func (c *composition) quoteLatestFixes(reportIDs []uuid.UUID) {
@@ -83,7 +89,7 @@ func (c *composition) describeCodeHistory(fault retrieval.Fault) {
 	switch {
 	case fault.Reports.Count+fault.SameModelReports.Count == 0:
 		c.addParagraph("No fix is on record. Look the code up in the manufacturer’s manual.")
-	case c.Subject.Intent == question.IntentPastFixes || fault.Reports.Count == 0:
+	case c.Subject.Intent == question.IntentPastFixes, c.Subject.Intent == question.IntentSearch, fault.Reports.Count == 0:
 		c.addList("What fixed it, newest first:", c.listDistinctFixes(fault.Reports.NewestIDs))
 		introduction := fmt.Sprintf("Other turbines of this model have %s:", formatCount(fault.SameModelReports.Count, "report"))
 		c.addList(introduction, c.listDistinctFixes(fault.SameModelReports.NewestIDs))

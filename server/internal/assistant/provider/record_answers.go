@@ -93,6 +93,7 @@ func (c *composition) describeTextMatches() {
 	}
 	c.addList("From the checklists:", lines)
 	c.addRecordList("On other turbines:", c.Matches.ElsewhereIDs)
+	c.addFaultList("The most reported faults "+c.formatScope()+":", c.Faults)
 	if len(c.paragraphs) == 0 {
 		c.addParagraph("I answer only from submitted reports and inspections. Try other words, an error code or a turbine tag.")
 	}

@@ -14,6 +14,7 @@ const (
 	IntentHelp              Intent = "help"               // What can you do?
 	IntentRecurringFaults   Intent = "recurring_faults"   // What keeps failing?
 	IntentPastFixes         Intent = "past_fixes"         // What fixed E-104?
+	IntentSearch            Intent = "search"             // Yaw motor hums
 	IntentCodeMeaning       Intent = "code_meaning"       // What does E-104 mean?
 	IntentLastOccurrence    Intent = "last_occurrence"    // When was the filter last changed?
 	IntentCount             Intent = "count"              // How often has the yaw motor tripped?
@@ -36,11 +37,16 @@ var intentPatterns = []struct {
 		`open (tasks?|items?|issues?|work|jobs?|defects?|faults?|points?|actions?)`)},
 	{IntentRecurringFaults, compileWords(`re-?(oc)?cur\w*|repeat\w*|keeps?|kept|again|over and over|(comes?|coming) back|` +
 		`common\w*|frequent|regular\w*|usual\w*|typical\w*|always|constantly|chronic|persistent\w*|patterns?|trends?|tends?|prone|` +
-		`(most|so) (often|frequently|reported|of)|the most$|mostly|top \d+|worst|biggest|weak (spots?|points?)|(un)?reliab\w*`)},
+		`top \d+|worst|biggest|weak\w* (spots?|points?|links?)|weakness\w*|(un)?reliab\w*|rank\w*|forever|continual\w*|` +
+		`more than once|(several|multiple) times|all the time|(so|too) much|a lot`)},
 	{IntentCount, compileWords(`how (many|often|frequently)|number of|counts?|frequency|tally`)},
 	{IntentLastOccurrence, compileWords(`when (was|were|did|has|have)|^(and )?when$|how long (ago|since)|last|latest|newest|most recent(ly)?`)},
-	{IntentPastFixes, compileWords(`fix\w*|(re)?solv\w*|solutions?|cured?|troubleshoot\w*|what (do|did|should|can) \w+ (do|check|try)`)},
-	{IntentRecentWork, compileWords(`recent\w*|lately|history|happen\w*|summar\w*|overview|going on|work(ed)?|done|reports?|status`)},
+	{IntentPastFixes, compileWords(`fix\w*|(re)?solv\w*|solutions?|cured?|troubleshoot\w*|how (to|do|did|should|can)|what (do|did|should|can) \w+ (do|check|try)`)},
+	// The remaining cues are weak, so they apply only when no other does.
+	{IntentRecentWork, compileWords(`recent\w*|lately`)},
+	{IntentRecurringFaults, compileWords(`most(ly)?|often|frequently|normally|generally|downtime|trouble|` +
+		`(alarm|breakdown|code|error|failure|fault|issue|outage|problem|shutdown|stoppage)s`)},
+	{IntentRecentWork, compileWords(`history|happen\w*|summar\w*|overview|going on|work(ed)?|done|reports?|status`)},
 }
 
 func compileWords(alternatives string) *regexp.Regexp {
@@ -68,7 +74,7 @@ func resolveIntent(subject Subject, phrasing string, previous Subject) Subject {
 	}
 	if !subject.Topic.IsEmpty() {
 		if subject.Intent == "" {
-			subject.Intent = IntentPastFixes
+			subject.Intent = IntentSearch
 		}
 		return subject
 	}
@@ -78,11 +84,7 @@ func resolveIntent(subject Subject, phrasing string, previous Subject) Subject {
 	refersBack := !previous.Topic.IsEmpty() && slices.ContainsFunc(words, pronouns.contains)
 	isGeneral := !refersBack && (mentionsFaults || slices.ContainsFunc(words, recordWords.contains) || previous.Topic.IsEmpty())
 	switch subject.Intent {
-	case IntentHelp, IntentRecurringFaults, IntentOpenFindings, IntentRecentInspections:
-	case IntentRecentWork:
-		if mentionsFaults && !strings.Contains(phrasing, "recent") && !strings.Contains(phrasing, "lately") {
-			subject.Intent = IntentRecurringFaults
-		}
+	case IntentHelp, IntentRecurringFaults, IntentOpenFindings, IntentRecentWork, IntentRecentInspections:
 	case IntentPastFixes, IntentCodeMeaning, IntentCount, IntentLastOccurrence, IntentTurbineRanking:
 		if isGeneral {
 			subject.Intent = generalIntents[subject.Intent]

@@ -66,7 +66,11 @@ func Analyze(text string, context Context) Subject {
 }
 
 func splitTokens(text string) []string {
-	return tokenPattern.FindAllString(contractionPattern.ReplaceAllString(strings.ToLower(text), ""), -1)
+	tokens := tokenPattern.FindAllString(contractionPattern.ReplaceAllString(strings.ToLower(text), ""), -1)
+	for index, token := range tokens {
+		tokens[index] = correctPhrasing(token)
+	}
+	return tokens
 }
 
 // removeMatches returns the submatches of pattern in the joined tokens, and the other tokens.

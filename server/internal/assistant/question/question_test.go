@@ -32,9 +32,13 @@ func analyzeConversation(selectedTurbine *Turbine, questions ...string) Subject 
 func TestRecognisesIntent(t *testing.T) {
 	for text, expectedIntent := range map[string]Intent{
 		"What keeps failing here?":                IntentRecurringFaults,
+		"recuring fault":                          IntentRecurringFaults,
+		"Which alarms are the most annoying?":     IntentRecurringFaults,
+		"Recent faults":                           IntentRecentWork,
 		"main problems":                           IntentRecurringFaults,
 		"How many faults has it had?":             IntentRecurringFaults,
-		"yaw motor trips":                         IntentPastFixes,
+		"yaw motor trips":                         IntentSearch,
+		"How do I reset the yaw motor?":           IntentPastFixes,
 		"What does E-104 mean?":                   IntentCodeMeaning,
 		"When was the filter last changed?":       IntentLastOccurrence,
 		"How often has the gearbox overheated?":   IntentCount,
@@ -125,8 +129,8 @@ func TestFollowUpInheritsWhatItLeavesOut(t *testing.T) {
 		"When was that?":       {Intent: IntentLastOccurrence, Topic: code, Scope: turbine},
 		"And on Süd 12?":       {Intent: IntentCount, Topic: code, Scope: Scope{TurbineIDs: []uuid.UUID{south12.ID}}},
 		"Where else?":          {Intent: IntentTurbineRanking, Topic: code},
-		"What about the pump?": {Intent: IntentPastFixes, Topic: Topic{Text: "pump"}, Scope: turbine},
-		"Converter fan noise":  {Intent: IntentPastFixes, Topic: Topic{Text: "converter fan noise"}},
+		"What about the pump?": {Intent: IntentSearch, Topic: Topic{Text: "pump"}, Scope: turbine},
+		"Converter fan noise":  {Intent: IntentSearch, Topic: Topic{Text: "converter fan noise"}},
 	} {
 		t.Run(text, func(t *testing.T) {
 			require.Equal(t, expected, analyzeConversation(nil, "How often has T-17 had E-104?", text))

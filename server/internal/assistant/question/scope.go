@@ -66,9 +66,10 @@ func extractScope(tokens []string, context Context) (Scope, []string) {
 	for len(tokens) > 0 {
 		length := min(len(tokens), maxNameTokenCount)
 		for ; length > 0; length-- {
-			name := normalizeName(strings.Join(tokens[:length], " "))
+			typedName := strings.Join(tokens[:length], " ")
+			name := normalizeName(typedName)
 			if turbines, isTag := turbinesByTag[name]; isTag {
-				namedTurbines = append(namedTurbines, turbines...)
+				namedTurbines = append(namedTurbines, preferTurbines(turbines, func(turbine Turbine) bool { return strings.EqualFold(turbine.Tag, typedName) })...)
 				break
 			}
 			if siteID, isSite := siteIDsByName[name]; isSite {
@@ -130,14 +131,21 @@ func selectTurbineIDs(turbines []Turbine, siteID *uuid.UUID, selected *Turbine) 
 		siteID = &selected.SiteID
 	}
 	isAtSite := func(turbine Turbine) bool { return siteID != nil && turbine.SiteID == *siteID }
-	isAnyAtSite := slices.ContainsFunc(turbines, isAtSite)
 	var turbineIDs []uuid.UUID
-	for _, turbine := range turbines {
-		if (isAtSite(turbine) || !isAnyAtSite) && !slices.Contains(turbineIDs, turbine.ID) {
+	for _, turbine := range preferTurbines(turbines, isAtSite) {
+		if !slices.Contains(turbineIDs, turbine.ID) {
 			turbineIDs = append(turbineIDs, turbine.ID)
 		}
 	}
 	return turbineIDs
+}
+
+// preferTurbines returns the preferred turbines, or all of them when none is.
+func preferTurbines(turbines []Turbine, isPreferred func(Turbine) bool) []Turbine {
+	if !slices.ContainsFunc(turbines, isPreferred) {
+		return turbines
+	}
+	return slices.DeleteFunc(slices.Clone(turbines), func(turbine Turbine) bool { return !isPreferred(turbine) })
 }
 
 // resolveScope completes the scope of a question that names neither a turbine nor a site. In a

@@ -31,27 +31,34 @@ var (
 		yet you your`))
 
 	requestWords = wordList(strings.Fields(`
-		again always appear appeared appearing appears ask attention backlog biggest came cause caused
-		causes causing chronic come comes coming common commonest commonly constantly count counts cure
-		cured define definition describe detail details done expect explain find finding findings fix
-		fixed fixes fixing fleet follow follow-up follow-ups followup found frequent frequently get gets
-		getting give given gives giving go goes going gone got happen happened happening happens hello
-		help hey hi history keep keeps kept know known last lately latest list logged look looking mean
-		meaning means mostly need needed needs newest number occur occurred occurrence occurrences
-		occurring occurs ok okay outstanding overdue overview part parts past pattern patterns pending
-		persistent previous previously prone rank ranked reason reasons recent recently recorded recur
-		recurred recurrent recurring recurs regular regularly reliability reliable reoccur reoccurring
-		repeat repeated repeatedly repeating repeats reported resolve resolved say said see seeing seem
-		seems seen show showing shows site sites solution solutions solve solved stand stands summarise
-		summarize summary tally tell tend tends thank thanks time times total trend trends tried
-		troubleshoot try turbine turbines machine machines typical typically unfinished unreliable
-		unresolved use used usual usually want went worked worst wtg`))
+		affect affecting affects again always appear appeared appearing appears area areas ask attention
+		aware backlog behind biggest called came cause caused causes causing chronic come comes coming
+		common commonest commonly component components constantly continually continuously count counts
+		crop cropping crops cure cured deal dealing define definition describe detail details done
+		encounter encountered expect experience experienced explain find finding findings fix fixed
+		fixes fixing fleet follow follow-up follow-ups followup forever found frequency frequent
+		frequently generally get gets getting give given gives giving go goes going gone got happen
+		happened happening happens having hello help hey hi highest history keep keeps kept know known
+		largest last lately latest list logged look looking machine machines mean meaning means mostly
+		multiple need needed needs newest normally number occur occurred occurrence occurrences
+		occurring occurs ok okay outstanding overdue overview part particular parts past pattern
+		patterns pending persistent pop popping pops previous previously prone rank ranked ranking
+		reason reasons recent recently recorded recur recurred recurrent recurring recurs regular
+		regularly reliability reliable reoccur reoccurring repeat repeated repeatedly repeating repeats
+		reported resolve resolved said say see seeing seem seems seen several show showing shows site
+		sites solution solutions solve solved stand stands statistics stats suffer suffered suffering suffers summarise
+		summarize summary tally tell tend tends thank thanks throw throwing throws time times total
+		trend trends tried triggered troubleshoot try turbine turbines twice typical typically
+		unfinished unreliable unresolved use used usual usually want watch weakness weaknesses went
+		worked worst wtg`))
 
 	faultWords = wordList(strings.Fields(`
-		alarm alarms break breakdown breakdowns breaking breaks code codes defect defects downtime error
-		errors fail failed failing fails failure failures fault faulted faulting faults issue issues
-		outage outages problem problems shutdown shutdowns stop stoppage stoppages stopped stopping stops
-		trip tripped tripping trips trouble troubles wrong`))
+		alarm alarms break breakdown breakdowns breaking breaks call-outs callouts code codes culprit
+		culprits defect defects downtime error errors fail failed failing fails failure failures fault
+		faulted faulting faults gremlins grief headache headaches incident incidents issue issues
+		offender offenders outage outages problem problematic problems shutdown shutdowns stop stoppage
+		stoppages stopped stopping stops suspects trip tripped tripping trips trouble troubles
+		troublesome wrong`))
 
 	recordWords = wordList(strings.Fields(`
 		activity event events item items job jobs record records repairs report reports status task tasks
@@ -71,7 +78,7 @@ var (
 	// These words are phrasing only in these combinations: "main bearing" and "open circuit" are not.
 	phrasePattern = regexp.MustCompile(`\b(?:top (?:\d+|three|five|ten)|(?:top|main|major|open|leading|whole|entire) (?:` +
 		strings.Join(slices.Concat(faultWords, recordWords, requestWords), "|") +
-		`)|(?:still|anything|is) open|should (?:i|we) check|left to do|how long|weak (?:spots?|points?)|failed checks?|by frequency|wind farm|(?:this|which|other) units?)\b`)
+		`)|(?:still|anything|is) open|should (?:i|we) check|left to do|how long|weak\w* (?:spots?|points?|links?)|failed checks?|by frequency|wind farm|(?:this|which|other) units?)\b`)
 )
 
 func selectSearchWords(tokens []string) []string {
@@ -97,4 +104,20 @@ func RemoveActionWords(text string) string {
 // ListGenericWords returns the words that reports share without sharing a symptom.
 func ListGenericWords() []string {
 	return slices.Concat(faultWords, recordWords, actionWords, conditionWords, requestWords)
+}
+
+// correctPhrasing repairs a wrongly doubled or undoubled letter in a phrasing word, as in
+// "recuring". Other typos are left, because the name of a part is often one edit away.
+func correctPhrasing(token string) string {
+	const minLength = 5
+	if len(token) < minLength {
+		return token
+	}
+	letters := slices.Compact([]byte(token))
+	for _, word := range requestWords {
+		if word[0] == token[0] && len(word) >= minLength && slices.Equal(slices.Compact([]byte(word)), letters) {
+			return word
+		}
+	}
+	return token
 }

@@ -21,14 +21,13 @@ func (r *retriever) collectTextMatches(ctx context.Context) error {
 	}
 	subject := &r.evidence.Subject
 	isCounting := slices.Contains(countingIntents, subject.Intent)
-	// Reports word one fault in many ways, so its code gives a truer count than its name does.
 	if isCounting || !hasCompleteMatch(matches) {
-		codes, err := r.reader.FindCataloguedCodes(ctx, query, r.fleet.listModels(subject.Scope))
+		code, err := r.findEquivalentCode(ctx, query, matches)
 		if err != nil {
 			return err
 		}
-		if len(codes) == 1 && len(strings.Fields(query.Text)) > 1 {
-			subject.Topic = question.Topic{ErrorCodes: codes}
+		if code != "" {
+			subject.Topic = question.Topic{ErrorCodes: []string{code}}
 			return r.collectNamedCodes(ctx)
 		}
 	}
@@ -44,7 +43,31 @@ func (r *retriever) collectTextMatches(ctx context.Context) error {
 			return err
 		}
 	}
-	return r.collectMatchesElsewhere(ctx)
+	if err := r.collectMatchesElsewhere(ctx); err != nil {
+		return err
+	}
+	// Without a cue or a match, the words may be an unknown way to ask what is wrong with a turbine.
+	if subject.Intent == question.IntentSearch && len(subject.Scope.TurbineIDs) > 0 && len(matches.Items)+len(r.evidence.Checks) == 0 {
+		return r.collectRecurringFaults(ctx)
+	}
+	return nil
+}
+
+// findEquivalentCode returns the one catalogued code that the search words describe, unless the
+// words find more records than the code does. Reports word the same coded fault in many ways.
+func (r *retriever) findEquivalentCode(ctx context.Context, query history.TextQuery, matches history.Matches) (string, error) {
+	if len(strings.Fields(query.Text)) < 2 {
+		return "", nil
+	}
+	codes, err := r.reader.FindCataloguedCodes(ctx, query, r.fleet.listModels(r.evidence.Subject.Scope))
+	if err != nil || len(codes) != 1 {
+		return "", err
+	}
+	reports, err := r.reader.CountReports(ctx, r.buildFaultFilter(Fault{Code: codes[0]}), 0)
+	if err != nil || (hasCompleteMatch(matches) && reports.Count < len(matches.Items)) {
+		return "", err
+	}
+	return codes[0], nil
 }
 
 func (r *retriever) collectMatchCounts(ctx context.Context, query history.TextQuery) error {

@@ -26,6 +26,7 @@ export function AnswerText({ text }: Props) {
                 </AppText>
               )}
               <AppText selectable style={styles.text}>
+                <AppText variant="bodyStrong">{line.label}</AppText>
                 {line.text}
               </AppText>
             </View>

@@ -1,10 +1,13 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { FilterChip } from '../../../components/FilterChip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import { Page } from '../../../components/ui/Page';
 import { useCachedRecord } from '../../../hooks/useRecords';
 import { useTurbineOptions } from '../../../hooks/useTurbineOptions';
 import { Conversation } from './Conversation';
+
+/** A longer tag does not fit beside the title on a small phone, and gets a row of its own. */
+const MAX_INLINE_TAG_LENGTH = 8;
 
 interface Props {
   headerComponent: ComponentType<{ title: string; children: ReactNode }>;
@@ -23,29 +26,28 @@ export function AssistantPage({
   const [text, setText] = useState(initialText);
   const turbine = useCachedRecord('turbine', turbineId);
   const options = useTurbineOptions();
+  const isTagLong = turbine !== undefined && turbine.tag.length > MAX_INLINE_TAG_LENGTH;
+  const scopeChip = (
+    <FilterChip
+      label="Turbine"
+      clearLabel="All turbines"
+      options={options}
+      value={turbine?.id}
+      valueText={turbine?.tag ?? 'All turbines'}
+      onChange={setTurbineId}
+    />
+  );
 
   return (
     <Page
       header={
-        <Header title="Assistant">
-          <View style={styles.scope}>
-            <FilterChip
-              label="Turbine"
-              clearLabel="All turbines"
-              options={options}
-              value={turbine?.id}
-              valueText={turbine?.tag ?? 'All turbines'}
-              onChange={setTurbineId}
-            />
-          </View>
-        </Header>
+        <>
+          <Header title="Assistant">{!isTagLong && scopeChip}</Header>
+          {isTagLong && <ChipRow>{scopeChip}</ChipRow>}
+        </>
       }
     >
       <Conversation key={turbine?.id} turbine={turbine} text={text} onChangeText={setText} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  scope: { maxWidth: '50%' },
-});
