@@ -22,7 +22,7 @@ const (
 )
 
 // Base32 has no 0, 1 or 8, so a user who types one means the similar letter.
-var accessCodeNormalizer = strings.NewReplacer("-", "", " ", "", "0", "O", "1", "I", "8", "B")
+var accessCodeNormalizer = strings.NewReplacer("-", "", " ", "", "\n", "", "0", "O", "1", "I", "8", "B")
 
 // IssueAccessCode stores and mails a single-use code that sets the user's password. It is an
 // invitation while the user has no password, and a password reset otherwise.

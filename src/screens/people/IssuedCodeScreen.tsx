@@ -1,5 +1,5 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useErrorToast } from '../../components/sync/useErrorToast';
 import { ActionBar } from '../../components/ui/ActionBar';
@@ -8,7 +8,6 @@ import { Banner } from '../../components/ui/Banner';
 import { BarHeader } from '../../components/ui/BarHeader';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { HeroCard } from '../../components/ui/HeroCard';
 import { ScrollPage } from '../../components/ui/ScrollPage';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { Timeline } from '../../components/ui/Timeline';
@@ -16,6 +15,10 @@ import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { getCodeInstructions } from './codeInstructions';
+
+function formatCodeOnTwoLines(code: string): string {
+  return code.replace(/^(\w+-\w+)-/, '$1\n');
+}
 
 /** Shows an invitation or reset code, which the server returns only once. */
 export function IssuedCodeScreen({ route, navigation }: ScreenProps<'IssuedCode'>) {
@@ -39,14 +42,14 @@ export function IssuedCodeScreen({ route, navigation }: ScreenProps<'IssuedCode'
         </ActionBar>
       }
     >
-      <HeroCard>
-        <View>
-          <AppText selectable variant="heading" color="onHero">
-            {accessCode.code}
-          </AppText>
-          <AppText color="onHero">{validity}</AppText>
-        </View>
-      </HeroCard>
+      <Card>
+        <AppText selectable variant="pageTitle" color="primary" align="center" style={styles.code}>
+          {formatCodeOnTwoLines(accessCode.code)}
+        </AppText>
+        <AppText variant="secondary" align="center">
+          {validity}
+        </AppText>
+      </Card>
       {accessCode.mail_enabled ? (
         <Banner
           tone="success"
@@ -61,9 +64,11 @@ export function IssuedCodeScreen({ route, navigation }: ScreenProps<'IssuedCode'
         />
       )}
       <SectionHeading title="What they do next" />
-      <Card>
-        <Timeline entries={steps.map(step => ({ ...step, id: step.title, tone: 'primary' }))} />
-      </Card>
+      <Timeline entries={steps.map(step => ({ ...step, id: step.title, tone: 'primary' }))} />
     </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { letterSpacing: 2 },
+});

@@ -39,23 +39,20 @@ export function AccountHistory({ userId }: Props) {
   return (
     <>
       <SectionHeading title="Changes" />
-      {entries && (
+      {entries && entries.length > 0 && <Timeline entries={entries} />}
+      {entries?.length === 0 && (
         <Card>
-          {entries.length > 0 ? (
-            <Timeline entries={entries} />
-          ) : (
-            <AppText color="textSecondary">Nobody has changed this account yet.</AppText>
-          )}
-          {hasNextPage && (
-            <Button
-              compact
-              variant="secondary"
-              label="Show earlier changes"
-              loading={isFetching}
-              onPress={fetchNextPage}
-            />
-          )}
+          <AppText color="textSecondary">Nobody has changed this account yet.</AppText>
         </Card>
+      )}
+      {hasNextPage && (
+        <Button
+          compact
+          variant="secondary"
+          label="Show earlier changes"
+          loading={isFetching}
+          onPress={fetchNextPage}
+        />
       )}
       {!entries && !error && <ListSkeleton />}
       {error && (

@@ -1,14 +1,12 @@
-import Clock from 'lucide-react-native/icons/clock';
 import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Wind from 'lucide-react-native/icons/wind';
+import { View } from 'react-native';
 
 import type { Site } from '../../../api/generated';
 import { AppText } from '../../../components/ui/AppText';
-import { Badge } from '../../../components/ui/Badge';
 import { HeroCard } from '../../../components/ui/HeroCard';
-import { Inline } from '../../../components/ui/Inline';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -26,12 +24,14 @@ export function SiteOverview({ site }: Props) {
   return (
     <>
       <HeroCard illustration="solid">
-        <AppText role="heading" variant="heading" color="onHero">
-          {site.name}
-        </AppText>
-        <Inline>
-          <Badge icon={Clock} tone="primary" label={localTimeText} />
-        </Inline>
+        <View>
+          <AppText role="heading" variant="heading" color="onHero">
+            {site.name}
+          </AppText>
+          <AppText variant="bodyStrong" color="onHero">
+            {localTimeText}
+          </AppText>
+        </View>
       </HeroCard>
       <RowGroup>
         <ListRow
