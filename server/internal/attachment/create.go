@@ -32,7 +32,7 @@ type Upload struct {
 	Content   io.ReaderAt
 }
 
-func (u Upload) newReader() io.Reader {
+func (u Upload) newReader() *io.SectionReader {
 	return io.NewSectionReader(u.Content, 0, u.SizeBytes)
 }
 

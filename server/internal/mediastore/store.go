@@ -17,22 +17,37 @@ import (
 	"golang.org/x/sync/semaphore"
 )
 
-// S3 buffers one part per concurrent request. These are its smallest values.
 const (
+	// The S3 client buffers one part per concurrent request. These are its smallest values.
 	uploadPartBytes       = 5 << 20
 	uploadPartConcurrency = 1
+
+	// Even so it needs about 35 MB for each large object, so only a few are written at once.
+	largeObjectBytes             = 10 << 20
+	maximumConcurrentLargeWrites = 2
 )
+
+// Content is a reader that knows its size, such as *bytes.Reader or *io.SectionReader.
+type Content interface {
+	io.Reader
+	Size() int64
+}
 
 // Store holds immutable objects and their thumbnails.
 type Store struct {
 	bucket *blob.Bucket
 	// decodedPixels bounds the memory of the photos that are being decoded at once.
 	decodedPixels *semaphore.Weighted
+	largeWrites   *semaphore.Weighted
 }
 
 // New returns a store on bucket, which Close closes.
 func New(bucket *blob.Bucket) *Store {
-	return &Store{bucket: bucket, decodedPixels: semaphore.NewWeighted(maximumPixelCount)}
+	return &Store{
+		bucket:        bucket,
+		decodedPixels: semaphore.NewWeighted(maximumPixelCount),
+		largeWrites:   semaphore.NewWeighted(maximumConcurrentLargeWrites),
+	}
 }
 
 // Open opens location, which is a directory (created if missing) or an s3:// URL with an endpoint.
@@ -56,7 +71,8 @@ func openBucket(ctx context.Context, location string) (*blob.Bucket, error) {
 	if err != nil || parsedURL.Scheme != s3blob.Scheme || parsedURL.Query().Get("endpoint") == "" {
 		return nil, errors.New("expected a directory or s3://BUCKET?endpoint=URL")
 	}
-	return blob.OpenBucket(ctx, location)
+	// The SDK would otherwise log a line for every download that has no checksum header.
+	return blob.OpenBucket(ctx, location+"&response_checksum_validation=when_required")
 }
 
 // Close releases the store's resources.
@@ -71,7 +87,13 @@ func CreateKey() string {
 }
 
 // Write stores all of content under key, or nothing.
-func (s *Store) Write(ctx context.Context, key, mimeType string, content io.Reader) error {
+func (s *Store) Write(ctx context.Context, key, mimeType string, content Content) error {
+	if content.Size() >= largeObjectBytes {
+		if err := s.largeWrites.Acquire(ctx, 1); err != nil {
+			return fmt.Errorf("wait to write object %s: %w", key, err)
+		}
+		defer s.largeWrites.Release(1)
+	}
 	// Cancelling before Close makes the writer discard what it has received.
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()

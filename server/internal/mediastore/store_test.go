@@ -10,9 +10,7 @@ import (
 	"io"
 	"os"
 	"slices"
-	"strings"
 	"testing"
-	"testing/iotest"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -29,12 +27,18 @@ func TestOpenRejectsALocationThatIsNotSelfHosted(t *testing.T) {
 	}
 }
 
+type failingReader struct{}
+
+func (failingReader) ReadAt(buffer []byte, _ int64) (int, error) {
+	return copy(buffer, "first half"), io.ErrUnexpectedEOF
+}
+
 func TestWriteStoresNothingWhenTheContentFails(t *testing.T) {
 	t.Parallel()
 	directory := t.TempDir()
 	store, err := mediastore.Open(t.Context(), directory)
 	require.NoError(t, err)
-	content := io.MultiReader(strings.NewReader("first half"), iotest.ErrReader(io.ErrUnexpectedEOF))
+	content := io.NewSectionReader(failingReader{}, 0, 100)
 
 	err = store.Write(t.Context(), "key", "text/plain", content)
 

@@ -37,23 +37,3 @@ export function selectAttachmentItems(state: RootState, owner: AttachmentOwner):
   removedIds.forEach(id => itemsById.delete(id));
   return [...itemsById.values()];
 }
-
-/** Maps the result ID of each inspection item that has attachments to their count. */
-export function selectItemAttachmentCounts(
-  state: RootState,
-  recordId: string,
-): Record<string, number> {
-  const confirmedResults = selectConfirmedRecord(state, 'inspection', recordId)?.results ?? [];
-  const queuedOwners = state.uploads.queue.map(upload => upload.owner);
-  const counts: Record<string, number> = {};
-  for (const { id } of [
-    ...confirmedResults,
-    ...queuedOwners.filter(owner => owner.recordId === recordId),
-  ]) {
-    const { length } = selectAttachmentItems(state, { type: 'inspection_item', id, recordId });
-    if (length > 0) {
-      counts[id] = length;
-    }
-  }
-  return counts;
-}
