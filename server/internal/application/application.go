@@ -12,6 +12,7 @@ import (
 	"uptower/internal/assistant/provider"
 	"uptower/internal/auth"
 	"uptower/internal/changefeed"
+	"uptower/internal/export"
 	"uptower/internal/httpapi"
 	"uptower/internal/jobs"
 	"uptower/internal/mail"
@@ -85,14 +86,15 @@ func New(options Options) (*Application, error) {
 	}
 	hub := changefeed.NewHub(options.Pool, authService, options.Now, options.Logger)
 	handler, err := httpapi.NewRouter(&httpapi.Handlers{
-		Pool:       options.Pool,
-		Now:        options.Now,
-		Logger:     options.Logger,
-		Auth:       authService,
-		MediaStore: options.MediaStore,
-		MailQueue:  mailQueue,
-		Hub:        hub,
-		Assistant:  assistantService,
+		Pool:        options.Pool,
+		Now:         options.Now,
+		Logger:      options.Logger,
+		Auth:        authService,
+		MediaStore:  options.MediaStore,
+		MailQueue:   mailQueue,
+		Hub:         hub,
+		Assistant:   assistantService,
+		PDFExporter: export.NewPDFExporter(options.Pool, options.MediaStore),
 	}, options.TrustedProxies)
 	if err != nil {
 		return nil, err

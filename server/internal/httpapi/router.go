@@ -16,6 +16,7 @@ import (
 	"uptower/internal/assistant"
 	"uptower/internal/auth"
 	"uptower/internal/changefeed"
+	"uptower/internal/export"
 	"uptower/internal/mail"
 	"uptower/internal/mediastore"
 	"uptower/internal/problem"
@@ -34,14 +35,15 @@ func init() {
 type Handlers struct {
 	ServerInterface
 
-	Pool       *pgxpool.Pool
-	Now        func() time.Time
-	Logger     *slog.Logger
-	Auth       *auth.Service
-	MailQueue  *mail.Queue
-	Hub        *changefeed.Hub
-	MediaStore *mediastore.Store
-	Assistant  *assistant.Service
+	Pool        *pgxpool.Pool
+	Now         func() time.Time
+	Logger      *slog.Logger
+	Auth        *auth.Service
+	MailQueue   *mail.Queue
+	Hub         *changefeed.Hub
+	MediaStore  *mediastore.Store
+	PDFExporter *export.PDFExporter
+	Assistant   *assistant.Service
 }
 
 // NewRouter returns the API's handler. X-Forwarded-For is believed only from trustedProxies.
