@@ -41,6 +41,7 @@ test('a report survives an app kill, and shows "e-104" as "E-104" once submitted
 }) => {
   const phone = await openPhone(ACCOUNTS.technician);
   await fillNewReport(phone);
+  await expect(phone.getByText('Autosaved')).toBeVisible();
 
   await phone.restart();
   await phone.tap('More');

@@ -35,9 +35,9 @@ export function getHistoryTitle(item: HistoryItem): string {
     : title;
 }
 
-/** "E-104, E-311 +2" */
+/** "E-104, E-311 +2", or "Code 710" where a bare number would not read as a code. */
 export function formatErrorCodeList(codes: readonly string[]): string {
-  const listedCodes = codes.slice(0, MAX_LISTED_CODE_COUNT).join(', ');
+  const listedCodes = codes.slice(0, MAX_LISTED_CODE_COUNT).join(', ').replace(/^\d/, 'Code $&');
   const omittedCount = codes.length - MAX_LISTED_CODE_COUNT;
   return omittedCount > 0 ? `${listedCodes} +${omittedCount}` : listedCodes;
 }

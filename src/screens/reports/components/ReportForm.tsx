@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { AttachmentField } from '../../../components/attachments/AttachmentField';
 import { AutosaveFailureGuard } from '../../../components/AutosaveFailureGuard';
 import { ActionBar } from '../../../components/ui/ActionBar';
-import { BarHeader } from '../../../components/ui/BarHeader';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { FormTextField } from '../../../components/ui/FormTextField';
@@ -15,6 +14,7 @@ import { useReportForm } from '../useReportForm';
 import type { ReportSource } from '../useReportSource';
 import { DiscardReportButton } from './DiscardReportButton';
 import { EnteredCodeFixes } from './EnteredCodeFixes';
+import { ReportEditorHeader } from './ReportEditorHeader';
 import { ReportEditorNotices } from './ReportEditorNotices';
 import { ReportFaultFields } from './ReportFaultFields';
 
@@ -30,21 +30,18 @@ export const ReportForm = memo(function ReportForm({ source }: Props) {
   const { control } = form;
   const { isSubmitting, submitCount } = form.formState;
   const isSubmitted = report?.status === 'submitted';
-  const subtitle = [report?.reference_number, task && `For ${task.reference_number ?? task.title}`];
+  // Task detail has already shown a task's past fixes, so there they give way to the text fields.
+  const pastFixes = <EnteredCodeFixes control={control} reportId={source.reportId} />;
 
   return (
     <ScrollPage
       submitCount={submitCount}
       header={
-        <BarHeader
-          leading="close"
-          title={EDITOR_LABELS[mode].title}
-          subtitle={subtitle.filter(Boolean).join(' · ')}
-        >
+        <ReportEditorHeader source={source} control={control}>
           {(autosave.hasInput || mode === 'draft') && (
             <DiscardReportButton source={source} clearAutosave={autosave.clear} />
           )}
-        </BarHeader>
+        </ReportEditorHeader>
       }
       footer={
         <ActionBar>
@@ -71,7 +68,7 @@ export const ReportForm = memo(function ReportForm({ source }: Props) {
         siteId={report?.site_id ?? task?.site_id}
         taskTurbineId={task?.turbine_id}
       />
-      <EnteredCodeFixes control={control} reportId={source.reportId} />
+      {!source.taskId && pastFixes}
       <Card>
         <FormTextField
           multiline
@@ -97,6 +94,7 @@ export const ReportForm = memo(function ReportForm({ source }: Props) {
           minLineCount={2}
         />
       </Card>
+      {source.taskId && pastFixes}
       <Card>
         <AttachmentField
           owner={getAttachmentOwner(source.reportId)}
