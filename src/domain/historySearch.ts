@@ -36,19 +36,45 @@ export interface HistoryCache {
 }
 
 interface Candidate {
-  record: object;
   item: HistoryItem;
+  occurredAtMs: number;
   /** Searchable text that `item` omits. */
   details?: string;
 }
 
-/** Records are immutable, so each is split into words once. */
-const wordsByRecord = new WeakMap<object, string[]>();
+/** Records are immutable and the cache can hold 20,000, so each is summarized and split once. */
+const candidatesByRecord = new WeakMap<object, Candidate>();
+const searchWordsBySource = new WeakMap<object, string[]>();
 
-function getSearchWords(record: object, texts: (string | undefined)[]): string[] {
-  const words = wordsByRecord.get(record) ?? splitSearchWords(texts.join(' '));
-  wordsByRecord.set(record, words);
-  return words;
+function getOrCompute<Value>(
+  cache: WeakMap<object, Value>,
+  key: object,
+  compute: () => Value,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) {
+    value = compute();
+    cache.set(key, value);
+  }
+  return value;
+}
+
+function createCandidate(item: HistoryItem, details?: string): Candidate {
+  return { item, details, occurredAtMs: toMilliseconds(item.occurred_at) };
+}
+
+function getInspectionCandidate(
+  inspection: Unconfirmed<Inspection>,
+  templates: HistoryCache['templates'],
+) {
+  const template = templates.get(inspection.template_version_id);
+  const compute = () =>
+    createCandidate(
+      summarizeInspection(inspection, template),
+      inspection.results.map(result => result.note).join(' '),
+    );
+  // The template, which supplies the title, can arrive after the inspection.
+  return template ? getOrCompute(candidatesByRecord, inspection, compute) : compute();
 }
 
 function listCandidates(cache: HistoryCache, filters: HistoryFilters): Candidate[] {
@@ -59,19 +85,25 @@ function listCandidates(cache: HistoryCache, filters: HistoryFilters): Candidate
   const dayLogEntries = filters.includeDayLogs ? cache.dayLogEntries.filter(isInScope) : [];
 
   return [
-    ...cache.tasks.filter(isInScope).map(record => ({ record, item: summarizeTask(record) })),
+    ...cache.tasks
+      .filter(isInScope)
+      .map(task =>
+        getOrCompute(candidatesByRecord, task, () => createCandidate(summarizeTask(task))),
+      ),
     ...cache.reports
       .filter(isInScope)
-      .map(record => ({ record, item: summarizeReport(record), details: record.parts })),
-    ...cache.inspections.filter(isInScope).map(record => ({
-      record,
-      item: summarizeInspection(record, cache.templates.get(record.template_version_id)),
-      details: record.results.map(result => result.note).join(' '),
-    })),
-    ...dayLogEntries.flatMap(record => {
-      const site = cache.sites.get(record.site_id);
-      const item = site && summarizeDayLogEntry(record, site.timezone);
-      return item ? { record, item } : [];
+      .map(report =>
+        getOrCompute(candidatesByRecord, report, () =>
+          createCandidate(summarizeReport(report), report.parts),
+        ),
+      ),
+    ...cache.inspections
+      .filter(isInScope)
+      .map(inspection => getInspectionCandidate(inspection, cache.templates)),
+    ...dayLogEntries.flatMap(entry => {
+      const site = cache.sites.get(entry.site_id);
+      const item = site && summarizeDayLogEntry(entry, site.timezone);
+      return item ? createCandidate(item) : [];
     }),
   ];
 }
@@ -95,11 +127,17 @@ function createDateFilter(sites: HistoryCache['sites'], { startDate, endDate }: 
 
 function createCandidateScorer(turbines: HistoryCache['turbines'], searchText: string) {
   const scoreWords = createTextScorer(searchText);
-  return ({ record, item, details }: Candidate) => {
+  return ({ item, details }: Candidate) => {
     const turbine = turbines.get(item.turbine_id);
-    const texts = [item.title, item.summary, details, item.reference_number, ...item.error_codes];
-    const tagWords = turbine ? getSearchWords(turbine, [turbine.tag]) : [];
-    return scoreWords([...getSearchWords(record, texts), ...tagWords]);
+    const tagWords = turbine
+      ? getOrCompute(searchWordsBySource, turbine, () => splitSearchWords(turbine.tag))
+      : [];
+    const itemWords = getOrCompute(searchWordsBySource, item, () =>
+      splitSearchWords(
+        [item.title, item.summary, details, item.reference_number, ...item.error_codes].join(' '),
+      ),
+    );
+    return scoreWords(itemWords.concat(tagWords));
   };
 }
 
@@ -112,16 +150,14 @@ export function searchCachedHistory(cache: HistoryCache, filters: HistoryFilters
   return listCandidates(cache, filters)
     .filter(({ item }) => !type || item.type === type)
     .filter(({ item }) => !errorCode || item.error_codes.includes(errorCode))
-    .map(candidate => ({
-      item: candidate.item,
-      score: scoreCandidate(candidate),
-      occurredAtMs: toMilliseconds(candidate.item.occurred_at),
-    }))
-    .filter(
-      ({ item, score, occurredAtMs }) => score > 0 && isInDateRange(item.site_id, occurredAtMs),
+    .filter(({ item, occurredAtMs }) => isInDateRange(item.site_id, occurredAtMs))
+    .map(candidate => ({ candidate, score: scoreCandidate(candidate) }))
+    .filter(({ score }) => score > 0)
+    .sort(
+      (first, second) =>
+        second.score - first.score || second.candidate.occurredAtMs - first.candidate.occurredAtMs,
     )
-    .sort((first, second) => second.score - first.score || second.occurredAtMs - first.occurredAtMs)
-    .map(({ item }) => item);
+    .map(({ candidate }) => candidate.item);
 }
 
 export interface ServerHistory {
