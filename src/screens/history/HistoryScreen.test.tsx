@@ -8,6 +8,7 @@ import {
   waitForAbort,
   type Responder,
 } from '../../testing/FakeApiServer';
+import { rejectWithNetworkError } from '../../testing/fakes/rejectWithNetworkError';
 import { renderWithServices } from '../../testing/renderWithServices';
 import { enterText, pressControl } from '../../testing/userActions';
 import { HistoryScreen, SEARCH_DELAY_MS } from './HistoryScreen';
@@ -25,7 +26,7 @@ function createPage(problem: string, nextCursor: string | null = null) {
 /** Without `respondToSearch` the phone is offline. */
 function renderHistory(respondToSearch?: Responder) {
   const server = new FakeApiServer();
-  server.respond('GET /history', respondToSearch);
+  server.respond('GET /history', respondToSearch ?? rejectWithNetworkError);
   return renderWithServices(<HistoryScreen />, {
     server,
     isOnline: respondToSearch !== undefined,
@@ -81,6 +82,15 @@ describe('HistoryScreen', () => {
     );
 
     expect(await screen.findByText('Second page')).toBeOnTheScreen();
+  });
+
+  it('keeps the loaded pages when the signal drops', async () => {
+    const { services } = await renderHistory(() => createPage('Old fault'));
+    await screen.findByText('Old fault');
+
+    await act(async () => services.connectivity.setOnline(false));
+
+    expect(screen.getByText('Old fault')).toBeOnTheScreen();
   });
 
   it('adds the server’s records after a retry', async () => {
