@@ -181,6 +181,13 @@ CREATE INDEX search_words_word_index ON search_words (word);
 CREATE INDEX search_words_trigram_index ON search_words USING gin (word gin_trgm_ops)
     WITH (fastupdate = off);
 
+-- Every code that a site has used, by which the assistant tells a code from another number.
+CREATE TABLE site_error_codes (
+    code    text NOT NULL,
+    site_id uuid NOT NULL,
+    PRIMARY KEY (code, site_id)
+);
+
 CREATE FUNCTION add_search_words() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
@@ -189,6 +196,7 @@ BEGIN
     INSERT INTO search_words (word)
     SELECT lexeme FROM unnest(NEW.search_vector)
     WHERE lexeme !~ '[0-9]' AND (SELECT 1 FROM search_words WHERE word = lexeme LIMIT 1) IS NULL;
+    INSERT INTO site_error_codes SELECT unnest(NEW.error_codes), NEW.site_id ON CONFLICT DO NOTHING;
     RETURN NULL;
 END
 $$;

@@ -9,19 +9,15 @@ import (
 	"uptower/internal/database"
 )
 
-// ListKnownCodes returns the candidates that the catalogue or a readable record contains.
+// ListKnownCodes returns the candidates that are catalogued, or have been used at the caller's sites.
 func (r Reader) ListKnownCodes(ctx context.Context, candidates []string) ([]string, error) {
 	if len(candidates) == 0 {
 		return nil, nil
 	}
-	condition, args := Filter{}.buildCondition(r.caller)
-	args["candidates"] = candidates
-	// count makes the planner use the code index. With EXISTS it expects an early hit, and reads
-	// the whole table for a code that nobody has reported.
 	codes, err := database.QueryAll(ctx, r.querier, pgx.RowTo[string], `
-		SELECT candidate FROM unnest(@candidates::text[]) candidate
-		WHERE EXISTS (SELECT FROM error_code_definitions WHERE code = candidate)
-			OR (SELECT count(*) FROM history_entries entry WHERE error_codes @> ARRAY[candidate] AND `+condition+`) > 0`, args)
+		SELECT code FROM error_code_definitions WHERE code = ANY($1)
+		UNION
+		SELECT code FROM site_error_codes WHERE code = ANY($1) AND site_id = ANY($2)`, candidates, r.caller.SiteIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list known error codes: %w", err)
 	}

@@ -36,10 +36,8 @@ type Filter struct {
 const siteDateSQL = `(entry.occurred_at AT TIME ZONE (SELECT timezone FROM sites WHERE id = entry.site_id))::date`
 
 // An unknown model is empty, and matches no other turbine.
-const sameModelSQL = `
-	SELECT id FROM turbines
-	WHERE id <> ALL(@turbine_ids)
-		AND lower(model) IN (SELECT lower(model) FROM turbines WHERE id = ANY(@turbine_ids) AND model <> '')`
+const sameModelSQL = `id <> ALL(@turbine_ids)
+	AND lower(model) IN (SELECT lower(model) FROM turbines WHERE id = ANY(@turbine_ids) AND model <> '')`
 
 // buildCondition returns a SQL condition on "history_entries entry" and its arguments. Every query
 // of this package uses it, so it is the one place that enforces what the caller may read.
@@ -49,6 +47,12 @@ func (f Filter) buildCondition(caller access.Caller) (string, pgx.NamedArgs) {
 	addCondition := func(condition, name string, value any) {
 		conditions = append(conditions, condition)
 		args[name] = value
+	}
+	// IS TRUE makes the subquery a hashed filter. As a join, the planner takes a model to be rare
+	// and reads the whole history of each of its turbines.
+	addTurbineCondition := func(condition, name string, value any) {
+		args["caller_site_ids"] = caller.SiteIDs
+		addCondition(`(entry.turbine_id IN (SELECT id FROM turbines WHERE site_id = ANY(@caller_site_ids) AND `+condition+`)) IS TRUE`, name, value)
 	}
 
 	if !caller.IsSupervisor() {
@@ -60,12 +64,12 @@ func (f Filter) buildCondition(caller access.Caller) (string, pgx.NamedArgs) {
 		conditions = append(conditions, `entry.type <> 'day_log'`)
 	}
 	if f.SameModel {
-		addCondition(`entry.turbine_id IN (`+sameModelSQL+`)`, "turbine_ids", f.TurbineIDs)
+		addTurbineCondition(sameModelSQL, "turbine_ids", f.TurbineIDs)
 	} else if len(f.TurbineIDs) > 0 {
 		conditions = append(conditions, buildMembership(args, "turbine_id", f.TurbineIDs))
 	}
 	if f.Model != nil {
-		addCondition(`entry.turbine_id IN (SELECT id FROM turbines WHERE lower(model) = lower(@model))`, "model", f.Model)
+		addTurbineCondition(`lower(model) = lower(@model)`, "model", f.Model)
 	}
 	if f.Unfinished {
 		conditions = append(conditions, `entry.task_status NOT IN ('completed', 'cancelled')`)

@@ -43,12 +43,12 @@ func (r Reader) FindSymptoms(ctx context.Context, filter Filter, ignoredWords []
 		), phrases AS (
 			SELECT id, occurred_at, word AS phrase, stem AS key, 1 AS weight FROM words
 			UNION ALL
-			SELECT id, first.occurred_at, first.word || ' ' || second.word, first.stem || ' ' || second.stem, 1.6
-			FROM words first JOIN words second USING (id)
-			WHERE second.word_index = first.word_index + 1
+			SELECT id, occurred_at, word || ' ' || lead(word) OVER text_order,
+				CASE WHEN lead(word_index) OVER text_order = word_index + 1 THEN stem || ' ' || lead(stem) OVER text_order END, 1.6
+			FROM words WINDOW text_order AS (PARTITION BY id ORDER BY word_index)
 		)
 		SELECT min(phrase) AS phrase, array_agg(id ORDER BY occurred_at DESC, id DESC) AS report_ids
-		FROM (SELECT DISTINCT ON (key, id) * FROM phrases) occurrences
+		FROM (SELECT DISTINCT ON (key, id) * FROM phrases WHERE key IS NOT NULL) occurrences
 		GROUP BY key, weight HAVING count(*) > 1
 		ORDER BY count(*) * weight DESC, max(occurred_at) DESC, key LIMIT @limit`, args)
 	return selectDistinctSymptoms(candidates, limit), err
