@@ -33,8 +33,6 @@ func init() {
 
 // Handlers implements every operation, in one file per resource.
 type Handlers struct {
-	ServerInterface
-
 	Pool        *pgxpool.Pool
 	Now         func() time.Time
 	Logger      *slog.Logger
