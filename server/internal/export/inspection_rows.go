@@ -96,6 +96,10 @@ func (b itemRowBuilder) buildDetailedRow(item answeredItem) pdf.Row {
 	}
 	photos, omissions := b.photos.splitAttachments(item.answer.Attachments)
 	row.Captions = append(append(row.Captions, b.followUps[item.Key]...), omissions...)
-	row.Photos = photos
+	for _, photo := range photos {
+		// A photo can land on a later page than its item.
+		photo.Caption = item.number + " · " + photo.Caption
+		row.Photos = append(row.Photos, photo)
+	}
 	return row
 }

@@ -20,7 +20,7 @@ type Photo struct {
 
 // WritePhotos writes photos uncropped, two landscape photos to a line.
 func (d *Document) WritePhotos(photos []Photo) {
-	d.writePhotoLines(photos, contentLeft, 64)
+	d.writePhotoLines(photos, contentLeft, 48)
 }
 
 func calculatePhotoLineHeight(photoHeight float64) float64 {
@@ -29,7 +29,7 @@ func calculatePhotoLineHeight(photoHeight float64) float64 {
 
 // writePhotoLines scales each photo to maxHeight, and starts a line when the next does not fit.
 func (d *Document) writePhotoLines(photos []Photo, lineLeft, maxHeight float64) {
-	const minimumCaptionWidth, radius = 16.0, 2.0
+	const minimumCaptionWidth, radius = 22.0, 2.0
 	left, top := contentRight, 0.0
 	for _, photo := range photos {
 		image := d.canvas.RegisterImageOptionsReader(photo.ID, jpegOptions, bytes.NewReader(photo.Content))

@@ -22,7 +22,7 @@ func (d *Document) wrapText(text string, style textStyle, width float64) textBlo
 
 // wrapParagraphs breaks text at line breaks, at spaces, and inside a word longer than width.
 func (d *Document) wrapParagraphs(text string, style textStyle, width float64) textBlock {
-	d.applyStyle(style)
+	d.selectFont(style)
 	block := textBlock{style: style}
 	for paragraph := range strings.Lines(strings.TrimSpace(d.replaceMissingGlyphs(text, style.fontName))) {
 		line, remainder := d.cutLine(strings.TrimRight(paragraph, " \n"), width)
@@ -60,9 +60,8 @@ func (d *Document) truncateText(text string, style textStyle, width float64) tex
 	return block
 }
 
-func (d *Document) applyStyle(style textStyle) {
+func (d *Document) selectFont(style textStyle) {
 	d.canvas.SetFont(style.fontName, "", style.fontSize)
-	d.canvas.SetTextColor(style.color.red, style.color.green, style.color.blue)
 }
 
 // alignment is the fraction of a line's width that lies to the left of its anchor.
@@ -75,7 +74,11 @@ const (
 )
 
 func (d *Document) drawText(block textBlock, anchorX, top float64, align alignment) {
-	d.applyStyle(block.style)
+	d.selectFont(block.style)
+	// When both colours are equal, fpdf relies on the fill colour, which the end of a clip resets.
+	color := block.style.color
+	d.canvas.SetFillColor(color.red, color.green, color.blue)
+	d.canvas.SetTextColor(color.red, color.green, color.blue)
 	for index, line := range block.lines {
 		left := anchorX - float64(align)*d.canvas.GetStringWidth(line)
 		d.canvas.Text(left, top+float64(index)*block.style.getLineHeight()+block.style.getBaselineOffset(), line)
@@ -92,7 +95,7 @@ func (d *Document) writeText(block textBlock, left float64) {
 }
 
 func (d *Document) measureWidth(block textBlock) float64 {
-	d.applyStyle(block.style)
+	d.selectFont(block.style)
 	width := 0.0
 	for _, line := range block.lines {
 		width = max(width, d.canvas.GetStringWidth(line))
