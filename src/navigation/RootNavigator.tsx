@@ -3,6 +3,7 @@ import { assistantScreens } from './groups/assistant';
 import { attachmentScreens } from './groups/attachments';
 import { dayLogScreens } from './groups/dayLog';
 import { errorCodeScreens } from './groups/errorCodes';
+import { exportScreens } from './groups/exports';
 import { importScreens } from './groups/imports';
 import { inspectionScreens } from './groups/inspections';
 import { noticeScreens } from './groups/notices';
@@ -33,6 +34,7 @@ export const RootNavigator = memo(function RootNavigator() {
       {attachmentScreens}
       {dayLogScreens}
       {errorCodeScreens}
+      {exportScreens}
       {importScreens}
       {inspectionScreens}
       {noticeScreens}

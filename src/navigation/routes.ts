@@ -4,6 +4,7 @@ import type { AssistantRoutes } from '../screens/assistant/routes';
 import type { AttachmentRoutes } from '../screens/attachments/routes';
 import type { DayLogRoutes } from '../screens/dayLog/routes';
 import type { ErrorCodeRoutes } from '../screens/errorCodes/routes';
+import type { ExportRoutes } from '../screens/exports/routes';
 import type { ImportRoutes } from '../screens/imports/routes';
 import type { InspectionRoutes } from '../screens/inspections/routes';
 import type { NoticeRoutes } from '../screens/notices/routes';
@@ -35,6 +36,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   AttachmentRoutes &
   DayLogRoutes &
   ErrorCodeRoutes &
+  ExportRoutes &
   ImportRoutes &
   InspectionRoutes &
   NoticeRoutes &

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Hash from 'lucide-react-native/icons/hash';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -39,6 +40,7 @@ const WORK_DESTINATIONS: Destination[] = [
   },
   { route: 'Turbines', title: 'Turbines', subtitle: 'Status, readings and history', icon: Wind },
   { route: 'Drafts', title: 'Drafts', subtitle: 'Work you haven’t submitted', icon: FilePen },
+  { route: 'HoursExport', title: 'Export hours', subtitle: 'Day logs as a timesheet', icon: Clock },
   { route: 'Sync', title: 'Sync', subtitle: 'Work waiting to be sent', icon: RefreshCw },
 ];
 

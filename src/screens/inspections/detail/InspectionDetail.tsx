@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { SharePdfButton } from '../../../components/exports/SharePdfButton';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { BarHeader } from '../../../components/ui/BarHeader';
 import { Button } from '../../../components/ui/Button';
@@ -46,7 +47,11 @@ export function InspectionDetail({ inspection, template }: InspectionProps) {
 
   return (
     <ListPage
-      header={<BarHeader title="Inspection" subtitle={inspection.reference_number} />}
+      header={
+        <BarHeader title="Inspection" subtitle={inspection.reference_number}>
+          <SharePdfButton type="inspection" record={inspection} />
+        </BarHeader>
+      }
       footer={
         canEdit && (
           <ActionBar>

@@ -1,0 +1,3 @@
+export type ExportRoutes = {
+  HoursExport: undefined;
+};
