@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryItem } from '../../api/generated';
+import { ExportHistoryButton } from '../../components/exports/ExportHistoryButton';
 import { HistoryCoverageBanner } from '../../components/HistoryCoverageBanner';
 import { HistoryListFooter } from '../../components/HistoryListFooter';
 import { HistoryRow } from '../../components/HistoryRow';
@@ -56,6 +57,7 @@ export function HistoryScreen() {
         <>
           <TabHeader title="History">
             <SyncBadge />
+            <ExportHistoryButton filters={filters} />
           </TabHeader>
           <View style={styles.search}>
             <SearchField

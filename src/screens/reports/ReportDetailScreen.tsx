@@ -1,6 +1,7 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
 import { AttachmentGallery } from '../../components/attachments/AttachmentGallery';
+import { SharePdfButton } from '../../components/exports/SharePdfButton';
 import { RecordPlaceholderPage } from '../../components/RecordPlaceholderPage';
 import { RecordSyncNotice } from '../../components/RecordSyncNotice';
 import { ActionBar } from '../../components/ui/ActionBar';
@@ -47,7 +48,11 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
 
   return (
     <ScrollPage
-      header={<BarHeader title="Report" subtitle={report.reference_number ?? 'Not sent yet'} />}
+      header={
+        <BarHeader title="Report" subtitle={report.reference_number ?? 'Not sent yet'}>
+          <SharePdfButton type="report" record={report} />
+        </BarHeader>
+      }
       footer={
         isEditable && (
           <ActionBar>
