@@ -24,21 +24,30 @@ export function useAttachmentFile<TFile>(item: AttachmentItem, loadFile: FileLoa
     );
   });
 
-  // A file moves when its upload is confirmed, and a reconnect may let a download succeed.
+  // A file moves when its upload is confirmed.
   const isUploaded = item.status === 'uploaded';
   useEffect(() => {
     const controller = new AbortController();
     runLoader(controller.signal);
     return () => controller.abort();
-  }, [isUploaded, isOnline, retryCount]);
+  }, [isUploaded, retryCount]);
+
+  function retry() {
+    setResult({});
+    setRetryCount(retryCount + 1);
+  }
+
+  const retryFailure = useEffectEvent(() => result.error !== undefined && retry());
+  useEffect(() => {
+    if (isOnline) {
+      retryFailure();
+    }
+  }, [isOnline]);
 
   return {
     ...result,
     /** For a file that loaded but cannot be shown. */
     reportError: (error: unknown) => setResult({ error }),
-    retry: () => {
-      setResult({});
-      setRetryCount(retryCount + 1);
-    },
+    retry,
   };
 }

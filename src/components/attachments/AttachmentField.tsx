@@ -1,4 +1,4 @@
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import type { AttachmentKind } from '../../api/generated';
 import { MAX_ATTACHMENT_COUNT, type AttachmentOwner } from '../../domain/attachments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -13,6 +13,8 @@ import { Inline } from '../ui/Inline';
 import { AttachmentList } from './AttachmentList';
 
 const KINDS: AttachmentKind[] = ['photo', 'video', 'file'];
+/** In a narrower window the three buttons fit on one line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 370;
 
 interface Props {
   /** The owner need not exist yet. In a recycled list row, key the field by `owner.id`. */
@@ -29,6 +31,7 @@ export function AttachmentField({ owner, canRemoveUploaded, label }: Props) {
   const { filePicker } = useServices();
   const items = useAttachments(owner);
   const { attachFiles, errorMessage } = useAttachFiles(owner, 'file');
+  const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const isFull = items.length >= MAX_ATTACHMENT_COUNT;
 
   async function pickDocuments() {
@@ -64,7 +67,7 @@ export function AttachmentField({ owner, canRemoveUploaded, label }: Props) {
           <Chip
             key={kind}
             label={attachmentKindAppearances[kind].label}
-            icon={attachmentKindAppearances[kind].icon}
+            icon={showsIcons ? attachmentKindAppearances[kind].icon : undefined}
             accessibilityLabel={`Add ${kind}`}
             disabled={isFull}
             onPress={() => addAttachment(kind)}

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { UserNotification } from '../../api/generated';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import {
@@ -12,6 +12,7 @@ import { RootStack } from '../../navigation/RootStack';
 import { createTestChangePage, createTestNotification } from '../../testing/factories';
 import { createFakeServices } from '../../testing/fakes/createFakeServices';
 import { renderWithServices } from '../../testing/renderWithServices';
+import { pressControl } from '../../testing/userActions';
 
 const ASSIGNMENT = createTestNotification({ title: 'New task', body: 'T-07', task_id: 'task-id' });
 const TASK_ROUTE = { name: 'TaskDetail', params: { taskId: 'task-id' } };
@@ -40,15 +41,12 @@ function renderNotifications(
   );
 }
 
-const pressButton = (name: string | RegExp) =>
-  fireEventAsync.press(screen.getByRole('button', { name }));
-
 describe('the list', () => {
   it('opens the task of a notification and marks it read', async () => {
     await renderNotifications([ASSIGNMENT]);
-    await pressButton('Notifications, 1 unread');
+    await pressControl('Notifications, 1 unread');
 
-    await pressButton(/New task/);
+    await pressControl(/New task/);
     expect(navigationRef.getCurrentRoute()).toMatchObject(TASK_ROUTE);
     await act(async () => navigationRef.goBack());
 
@@ -57,9 +55,9 @@ describe('the list', () => {
 
   it('marks all as read without a connection', async () => {
     await renderNotifications([ASSIGNMENT, createTestNotification()]);
-    await pressButton('Notifications, 2 unread');
+    await pressControl('Notifications, 2 unread');
 
-    await pressButton('Mark all as read');
+    await pressControl('Mark all as read');
 
     expect(screen.queryAllByText('Unread')).toEqual([]);
   });
@@ -79,7 +77,7 @@ describe('the banner', () => {
     const { services } = await renderNotifications();
     await act(() => services.pushChannel.deliverMessage(ASSIGNMENT));
 
-    await pressButton('New task. T-07');
+    await pressControl('New task. T-07');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject(TASK_ROUTE);
   });
@@ -95,7 +93,7 @@ describe('the banner', () => {
 
   it('does not appear while notifications are off', async () => {
     const { services } = await renderNotifications();
-    await fireEventAsync.press(screen.getByRole('switch', { name: 'Notifications' }));
+    await pressControl('Notifications', 'switch');
 
     await act(() => services.pushChannel.deliverMessage(ASSIGNMENT));
 

@@ -21,7 +21,7 @@ export function NoNotificationsState() {
     <EmptyState
       icon={Bell}
       title="No notifications"
-      message="Assignments and changes to your tasks appear here, also those sent while you had no signal."
+      message="Assignments and changes to your tasks appear here."
     />
   );
 }
