@@ -53,6 +53,8 @@ test('capturing and viewing', async ({ openPhone, server, capture }) => {
   await supervisorPhone.tap('Video 4, Uploaded');
   await capture(supervisorPhone, 'video');
   await supervisorPhone.setOnline(false);
+  await supervisorPhone.tap('Previous');
+  await supervisorPhone.tap('Next');
   await capture(supervisorPhone, 'video-offline');
 });
 

@@ -54,7 +54,7 @@ func New(bucket *blob.Bucket) *Store {
 func Open(ctx context.Context, location string) (*Store, error) {
 	bucket, err := openBucket(ctx, location)
 	if err != nil {
-		return nil, fmt.Errorf("open MEDIA_STORE: %w", err)
+		return nil, err
 	}
 	return New(bucket), nil
 }

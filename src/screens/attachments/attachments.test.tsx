@@ -37,12 +37,10 @@ async function renderField({
   return services;
 }
 
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
-
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
     // The handler of "Start recording" settles only when the recording ends.
-    await act(async () => void fireEvent.press(getButton(name)));
+    await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
   }
 }
 
@@ -101,7 +99,7 @@ describe('permissions', () => {
     await act(async () => appLifecycle.setForeground(true));
 
     expect(systemLinks.settingsOpenCount).toBe(1);
-    expect(getButton('Take photo')).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
   it('still attaches from the library when the camera is denied', async () => {
@@ -111,7 +109,7 @@ describe('permissions', () => {
 
     await pressButtons('Add photo', 'Choose from library', 'Done');
 
-    expect(getButton('Photo 1, Waiting to upload')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Photo 1, Waiting to upload' })).toBeOnTheScreen();
   });
 
   it('offers Settings when the library is denied', async () => {
@@ -130,7 +128,7 @@ describe('permissions', () => {
     await pressButtons('Add video');
 
     expect(screen.getByText(/videos have no sound/)).toBeOnTheScreen();
-    expect(getButton('Start recording')).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
   });
 });
 
@@ -146,13 +144,13 @@ describe('the field', () => {
     await pressButtons('Add file');
 
     expect(screen.getByText('trace.zip is 30 MB. A file can be up to 25 MB.')).toBeOnTheScreen();
-    expect(getButton('oil.pdf, Waiting to upload')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'oil.pdf, Waiting to upload' })).toBeOnTheScreen();
   });
 
   it('stops offering more at 20 attachments', async () => {
     await renderField({ attachments: Array.from({ length: 20 }, () => createTestAttachment()) });
 
-    expect(getButton('Add photo')).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Add photo' })).toBeDisabled();
   });
 
   it('retries a failed upload', async () => {
@@ -164,7 +162,7 @@ describe('the field', () => {
     await pressButtons('Retry upload');
 
     expect(media.listContents()).toHaveLength(1);
-    expect(getButton('Photo 1, Uploaded')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Photo 1, Uploaded' })).toBeOnTheScreen();
   });
 
   it('downloads a document and opens it', async () => {
@@ -186,7 +184,7 @@ describe('the viewer', () => {
 
     await pressButtons('Photo 1, Uploaded', 'Remove photo', 'Remove attachment');
 
-    expect(getButton('Add photo')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Photo 1/ })).toBeNull();
   });
 
