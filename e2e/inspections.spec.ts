@@ -98,6 +98,9 @@ test('a task completes on an inspection run offline across a restart', async ({
   await phone.tap('Start checklist');
   await phone.fill('Reading', '1,5');
   await phone.fill('What did you find?', 'Pump is noisy');
+  await phone.tap('Add photo');
+  await phone.tap('Take photo');
+  await phone.tap('Done');
   await expect(phone.getByText('T-04 · Saved on this phone')).toBeVisible();
 
   await phone.restart();
@@ -116,17 +119,18 @@ test('a task completes on an inspection run offline across a restart', async ({
     'SELECT id FROM inspections WHERE task_id = $1',
     [task.id],
   );
-  const inspection = await server
-    .getClient(ACCOUNTS.supervisor)
-    .call('getInspection', { id: row?.id ?? '' });
-  expect(inspection.results).toContainEqual(
-    expect.objectContaining({
-      item_key: PRESSURE_ITEM.key,
-      result: 'fail',
-      reading: 1.5,
-      note: 'Pump is noisy',
-    }),
-  );
+  const client = server.getClient(ACCOUNTS.supervisor);
+  await expect
+    .poll(async () => (await client.call('getInspection', { id: row?.id ?? '' })).results)
+    .toContainEqual(
+      expect.objectContaining({
+        item_key: PRESSURE_ITEM.key,
+        result: 'fail',
+        reading: 1.5,
+        note: 'Pump is noisy',
+        attachments: [expect.objectContaining({ kind: 'photo' })],
+      }),
+    );
 });
 
 test('a reassigned task hands its answers to the new assignee', async ({ openPhone, server }) => {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { fontScaleLimits } from '../../theme/typography';
 import { AppText } from './AppText';
+import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -24,7 +25,7 @@ interface Props {
 export function BarHeader({ title, subtitle, leading = 'back', onBack, children }: Props) {
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <IconButton
         icon={leading === 'back' ? ChevronLeft : X}
         label={leading === 'back' ? 'Back' : 'Close'}
@@ -50,17 +51,10 @@ export function BarHeader({ title, subtitle, leading = 'back', onBack, children 
         ) : null}
       </View>
       {children}
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
   titles: { flex: 1, marginLeft: spacing.xs },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme/metrics';
+import { sizes } from '../../theme/metrics';
 import { fontScaleLimits } from '../../theme/typography';
 import { AppText } from './AppText';
+import { HeaderRow } from './HeaderRow';
 
 interface Props {
   title: string;
@@ -15,7 +16,7 @@ interface Props {
 /** The large header of a tab's first screen. */
 export function TabHeader({ title, overline, children }: Props) {
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <View style={styles.titles}>
         {overline ? (
           <AppText
@@ -36,17 +37,10 @@ export function TabHeader({ title, overline, children }: Props) {
         </AppText>
       </View>
       {children}
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
   titles: { flex: 1, justifyContent: 'center', minHeight: sizes.input },
 });

@@ -15,6 +15,9 @@ type Row = ChecklistSection | ChecklistItem;
 /** An animated scroll would render every row on the way. */
 const MAX_ANIMATED_ROW_COUNT = 8;
 
+// After a jump, the rows above are measured as they appear; that must not shift the visible ones.
+const CONTENT_POSITION = { disabled: false };
+
 function isItem(row: Row): row is ChecklistItem {
   return 'key' in row;
 }
@@ -44,6 +47,7 @@ export const ChecklistPage = memo(function ChecklistPage({ store }: RunProps) {
       listRef={listRef}
       header={<RunHeader store={store} onSelectSection={scrollToRow} />}
       footer={<RunActions store={store} onRevealItem={scrollToRow} />}
+      maintainVisibleContentPosition={CONTENT_POSITION}
       data={rows}
       initialScrollIndex={resumeItem && rows.indexOf(resumeItem) - 1}
       keyExtractor={(row, index) => (isItem(row) ? `item:${row.key}` : `section:${index}`)}
