@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { formatCount } from '../../domain/formatCount';
 import { useFieldCommands } from '../../hooks/useFieldCommands';
 import { useDependentFileCount, useDependentItems } from '../../hooks/useOutbox';
@@ -13,28 +14,21 @@ interface Props {
   onClose: () => void;
 }
 
-function describeItem(item: OutboxItem): string {
-  return [describeAction(item), describeRecord(item)].filter(Boolean).join(': ');
-}
-
 /** Confirms a discard, and lists everything that goes with the item. */
 export function DiscardItemSheet({ item, visible, onClose }: Props) {
   const { discardItem } = useFieldCommands();
   const showError = useErrorToast();
   const items = [item, ...useDependentItems(item)];
   const fileCount = useDependentFileCount(items);
-  const lines = items.map(describeItem);
-  if (fileCount > 0) {
-    lines.push(formatCount(fileCount, 'attachment'));
-  }
+  const isSingleChange = items.length + fileCount === 1;
 
   return (
     <ConfirmSheet
       visible={visible}
       onClose={onClose}
-      title={lines.length === 1 ? 'Discard this change?' : 'Discard these changes?'}
+      title={isSingleChange ? 'Discard this change?' : 'Discard these changes?'}
       message={
-        lines.length === 1
+        isSingleChange
           ? 'It is removed from this phone and will not be sent.'
           : 'They depend on each other, so all are removed from this phone and will not be sent.'
       }
@@ -43,11 +37,17 @@ export function DiscardItemSheet({ item, visible, onClose }: Props) {
       cancelLabel="Keep"
       onConfirm={() => discardItem(item.id).catch(showError)}
     >
-      {lines.map((line, index) => (
-        <AppText key={index} variant="bodyStrong" numberOfLines={2}>
-          {line}
-        </AppText>
+      {items.map(discardedItem => (
+        <View key={discardedItem.id} accessible role="listitem">
+          <AppText variant="bodyStrong">{describeAction(discardedItem)}</AppText>
+          <AppText variant="secondary" numberOfLines={1}>
+            {describeRecord(discardedItem)}
+          </AppText>
+        </View>
       ))}
+      {fileCount > 0 && (
+        <AppText variant="bodyStrong">{formatCount(fileCount, 'attachment')}</AppText>
+      )}
     </ConfirmSheet>
   );
 }

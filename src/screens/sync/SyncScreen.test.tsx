@@ -56,7 +56,7 @@ test('Discard lists the dependent changes before it removes anything', async () 
 
   await pressControl('Discard');
 
-  expect(screen.getByText('Task completed: TSK-1042 · Replace yaw motor')).toBeOnTheScreen();
+  expect(screen.getByRole('listitem', { name: /Task completed/ })).toBeOnTheScreen();
   expect(store.getState().outbox).toHaveLength(2);
 });
 

@@ -11,7 +11,7 @@ import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useUnsyncedItems } from '../../hooks/useOutbox';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useAppSelector } from '../../hooks/useRuntime';
-import { useIsOnline } from '../../hooks/useSyncStatus';
+import { useIsOnline, useIsServerReachable } from '../../hooks/useSyncStatus';
 import { selectUploads } from '../../redux/uploads/slice';
 import { spacing } from '../../theme/metrics';
 import { ConnectionCard } from './components/ConnectionCard';
@@ -35,6 +35,7 @@ export function SyncScreen() {
   const items = useUnsyncedItems();
   const uploads = useAppSelector(selectUploads);
   const isOnline = useIsOnline();
+  const isServerReachable = useIsServerReachable();
   const { isRefreshing, refresh } = useRefresh();
   const rows = useMemo(() => buildSyncRows(items, uploads), [items, uploads]);
 
@@ -57,7 +58,7 @@ export function SyncScreen() {
       ListHeaderComponentStyle={styles.listHeader}
       ListEmptyComponent={
         <EmptyState
-          title="Everything is synced"
+          title={isServerReachable ? 'Everything is synced' : 'Nothing waiting to be sent'}
           message="Work that you save without signal waits here until it is sent."
           icon={CloudCheck}
           tone="success"

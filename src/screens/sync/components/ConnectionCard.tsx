@@ -3,12 +3,13 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { describeError } from '../../../api/errorMessages';
 import { AppText } from '../../../components/ui/AppText';
-import { CardRow } from '../../../components/ui/CardRow';
 import { IconTile } from '../../../components/ui/IconTile';
 import { formatTimeAgo } from '../../../domain/siteTime';
 import { useNow } from '../../../hooks/useClock';
 import { useIsOnline, useSyncStatus } from '../../../hooks/useSyncStatus';
 import type { Appearance } from '../../../theme/appearances';
+import { EntryCard } from './EntryCard';
+import { EntryHeader } from './EntryHeader';
 
 const CONNECTED: Appearance = { label: 'Connected', icon: CloudCheck, tone: 'success' };
 const OFFLINE: Appearance = { label: 'Offline', icon: CloudOff, tone: 'warning' };
@@ -26,14 +27,15 @@ export function ConnectionCard() {
     : 'Your work is safe on this phone, and is sent when you have signal.';
 
   return (
-    <CardRow
-      leading={<IconTile large icon={icon} tone={tone} />}
-      title={label}
-      subtitle={
-        lastSyncedAt ? `Last synced ${formatTimeAgo(lastSyncedAt, nowMs)}` : 'Not synced yet'
-      }
-    >
+    <EntryCard label="Connection">
+      <EntryHeader
+        leading={<IconTile large icon={icon} tone={tone} />}
+        title={label}
+        subtitle={
+          lastSyncedAt ? `Last synced ${formatTimeAgo(lastSyncedAt, nowMs)}` : 'Not synced yet'
+        }
+      />
       {explanation && <AppText>{explanation}</AppText>}
-    </CardRow>
+    </EntryCard>
   );
 }

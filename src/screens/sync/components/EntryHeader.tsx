@@ -13,11 +13,11 @@ interface Props {
   subtitle: string;
   /** Makes everything but the menu a button. */
   onPress?: () => void;
-  menuActions: MenuAction[];
+  menuActions?: MenuAction[];
 }
 
-/** Names an unsynced change or file at the top of its card. */
-export function EntryHeader({ leading, title, subtitle, onPress, menuActions }: Props) {
+/** The top row of an `EntryCard`. */
+export function EntryHeader({ leading, title, subtitle, onPress, menuActions = [] }: Props) {
   const content = (
     <>
       {leading}

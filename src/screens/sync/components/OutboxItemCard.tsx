@@ -3,7 +3,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { DiscardItemSheet } from '../../../components/sync/DiscardItemSheet';
 import {
   describeAction,
@@ -14,7 +13,6 @@ import { SyncProblem } from '../../../components/sync/SyncProblem';
 import { useErrorToast } from '../../../components/sync/useErrorToast';
 import type { MenuAction } from '../../../components/ui/ActionMenu';
 import { AppText } from '../../../components/ui/AppText';
-import { Card } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/IconTile';
 import { TurbineTag } from '../../../components/ui/TurbineTag';
 import { formatEventTime } from '../../../domain/siteTime';
@@ -24,9 +22,9 @@ import { useSiteTimezone, useTemplate } from '../../../hooks/useReferenceData';
 import { useIsOnline } from '../../../hooks/useSyncStatus';
 import type { OutboxItem } from '../../../redux/outbox/types';
 import { useServices } from '../../../services/ServicesContext';
-import { spacing } from '../../../theme/metrics';
 import { describeWaiting } from '../describeWaiting';
 import { useItemDestinations } from '../useItemDestinations';
+import { EntryCard } from './EntryCard';
 import { EntryHeader } from './EntryHeader';
 
 interface Props {
@@ -44,6 +42,7 @@ export function OutboxItemCard({ item }: Props) {
   const showError = useErrorToast();
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const isPending = item.status === 'pending';
+  const title = item.status === 'conflict' ? 'Your task changes' : describeAction(item);
   const { turbineTag } = item.label;
 
   const menuActions: MenuAction[] = [];
@@ -63,10 +62,10 @@ export function OutboxItemCard({ item }: Props) {
     : describeWaiting(isOnline, item.attempts, item.lastError);
 
   return (
-    <Card accessibilityLabel={describeAction(item)} style={styles.card}>
+    <EntryCard label={title}>
       <EntryHeader
         leading={turbineTag ? <TurbineTag tag={turbineTag} /> : <IconTile large icon={FileText} />}
-        title={describeAction(item)}
+        title={title}
         subtitle={describeRecord(item)}
         onPress={openRecord}
         menuActions={menuActions}
@@ -83,10 +82,6 @@ export function OutboxItemCard({ item }: Props) {
       ) : (
         <SyncProblem item={item} onEdit={editRecord} />
       )}
-    </Card>
+    </EntryCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.md },
-});

@@ -6,7 +6,6 @@ import { useErrorToast } from '../../../components/sync/useErrorToast';
 import { AppText } from '../../../components/ui/AppText';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Inline } from '../../../components/ui/Inline';
@@ -18,8 +17,8 @@ import { useIsOnline } from '../../../hooks/useSyncStatus';
 import { selectConfirmedOwner } from '../../../redux/uploads/selectors';
 import type { Upload } from '../../../redux/uploads/slice';
 import { attachmentKindAppearances, historyTypeAppearances } from '../../../theme/appearances';
-import { spacing } from '../../../theme/metrics';
 import { describeWaiting } from '../describeWaiting';
+import { EntryCard } from './EntryCard';
 import { EntryHeader } from './EntryHeader';
 
 interface Props {
@@ -47,7 +46,7 @@ export function UploadCard({ upload }: Props) {
     : `Waiting for its ${recordName} to be ${record ? 'sent' : 'saved'}`;
 
   return (
-    <Card accessibilityLabel={upload.fileName} style={styles.card}>
+    <EntryCard label={upload.fileName}>
       <EntryHeader
         leading={<IconTile large icon={kind.icon} />}
         title={`${kind.label} for ${recordName}`}
@@ -92,11 +91,10 @@ export function UploadCard({ upload }: Props) {
         cancelLabel="Keep"
         onConfirm={() => uploads.discard(upload.id).catch(showError)}
       />
-    </Card>
+    </EntryCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
   action: { flexGrow: 1 },
 });
