@@ -44,9 +44,10 @@ func planHarrowFellHistory(s *site) {
 			serviceCount = 5
 		}
 		s.addInspections(number, s.content.service, lastServiceDaysAgo[number-1], serviceCount)
-		if number%3 == 0 {
+		switch number % 3 {
+		case 0:
 			s.addInspections(number, s.content.bladeInspection, 20*number, 1)
-		} else if number%3 == 1 {
+		case 1:
 			s.addInspections(number, s.content.safetyCheck, 350-21*number, 1)
 		}
 	}

@@ -59,8 +59,7 @@ const expandWordsSQL = `
 		SELECT typed, word_index, (ts_lexize('english_stem', typed))[1] AS typed_stem,
 			regexp_replace(typed, '', '%', 'g') AS typed_pattern,
 			string_agg(left(typed, 1), '') OVER (ORDER BY word_index ROWS BETWEEN CURRENT ROW AND 2 FOLLOWING) AS initials
-		FROM unnest(split_search_words(@text)) WITH ORDINALITY AS words (typed, word_index)
-		ORDER BY word_index LIMIT @word_limit
+		FROM unnest((split_search_words(@text))[1:@word_limit]) WITH ORDINALITY AS words (typed, word_index)
 	) query_words
 	ORDER BY word_index`
 

@@ -40,6 +40,7 @@ func TestMatchesText(t *testing.T) {
 		{"a code exactly", "e104", []string{"Alarm E-104"}},
 		{"most words when no record has all", "hydraulic pump seized", []string{"Hydraulic pump leaking"}},
 		{"a very long word", longWord[:200], []string{longWord[:200]}},
+		{"more words than are used", "hatch" + strings.Repeat(" left hand", 15), []string{"L/H hatch hinge bent"}},
 		{"not one word of two", "transformer pump", nil},
 		{"nothing for operators alone", `'&|!:*%\`, nil},
 	} {
