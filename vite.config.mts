@@ -1,7 +1,6 @@
 import { defineConfig } from 'vite';
 
-import { createServerProxy, PREVIEW_BASE_PATH } from './dev/serverProxy';
-import { LISTEN_ADDRESS } from './scripts/environment';
+import { createServerProxy, PREVIEW_BASE_PATH } from './dev/serverProxy.mts';
 
 // UI libraries publish their react-native-web renderers as `.web.js`, and some leave JSX in `.js`.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -16,7 +15,8 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { entries: '*.html', rolldownOptions: { resolve: { extensions }, moduleTypes } },
-  server: { proxy: createServerProxy(`http://${LISTEN_ADDRESS}`) },
+  // scripts/dev.ts sets LISTEN_ADDRESS.
+  server: { proxy: createServerProxy(`http://${process.env.LISTEN_ADDRESS}`) },
   build: {
     outDir: '../.cache/preview',
     emptyOutDir: true,

@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 
 import { concurrently } from 'concurrently';
 
-import { PREVIEW_BASE_PATH } from '../dev/serverProxy';
+import { PREVIEW_BASE_PATH } from '../dev/serverProxy.mts';
 import { DATABASE_URL, LISTEN_ADDRESS, METRO_PORT, PREVIEW_PORT } from './environment';
 import { MAINTENANCE_DATABASE, queryDatabase } from './postgres';
 
@@ -40,7 +40,11 @@ async function runProcesses(): Promise<void> {
         env: { DATABASE_URL, LISTEN_ADDRESS },
       },
       { name: 'metro', command: `react-native start --no-interactive --port ${METRO_PORT}` },
-      { name: 'preview', command: `vite --strictPort --port ${PREVIEW_PORT}` },
+      {
+        name: 'preview',
+        command: `vite --strictPort --port ${PREVIEW_PORT}`,
+        env: { LISTEN_ADDRESS },
+      },
     ],
     { killOthersOn: ['success', 'failure'], prefixColors: ['auto'] },
   ).result.catch(() => {

@@ -1,6 +1,6 @@
 import type { Locator, Page, Route } from '@playwright/test';
 
-import { PREVIEW_BASE_PATH } from '../../dev/serverProxy';
+import { PREVIEW_BASE_PATH } from '../../dev/serverProxy.mts';
 import type { PhoneSwitches } from '../../dev/services/phoneSwitches';
 import type { Problem, Session } from '../../src/api/generated';
 import type { RootRoutes } from '../../src/navigation/routes';

@@ -8,7 +8,7 @@ import type { QueryResultRow } from 'pg';
 import { preview, type PreviewServer } from 'vite';
 
 import type { DevAccount } from '../../dev/accounts';
-import { createServerProxy, PREVIEW_BASE_PATH } from '../../dev/serverProxy';
+import { createServerProxy, PREVIEW_BASE_PATH } from '../../dev/serverProxy.mts';
 import { getDatabaseUrl, queryDatabase } from '../../scripts/postgres';
 import type { Session, User } from '../../src/api/generated';
 import { ApiClient } from './ApiClient';
