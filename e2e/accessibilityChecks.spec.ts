@@ -29,3 +29,11 @@ test('measures contrast against the gradient behind the text', async ({ page }) 
 
   expect(await findContrastViolations(page)).toEqual(['"On grey" has a contrast of 4.48:1']);
 });
+
+test('measures a toast instead of the text that it covers', async ({ page }) => {
+  await page.setContent(`
+    <div>Covered</div>
+    <div style="position: fixed; inset: 0; background: #000; pointer-events: none">Toast</div>`);
+
+  expect(await findContrastViolations(page)).toEqual(['"Toast" has a contrast of 1.00:1']);
+});

@@ -9,7 +9,7 @@ import type { ComponentType } from 'react';
 import type { Role } from '../api/generated';
 import { AssistantTabScreen } from '../screens/assistant/AssistantTabScreen';
 import { DayLogTabScreen } from '../screens/dayLog/DayLogTabScreen';
-import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
+import { DispatchBoardScreen } from '../screens/dispatch/DispatchBoardScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
@@ -37,7 +37,7 @@ const TABS: TabDefinition[] = [
     name: 'DispatchTab',
     label: 'Dispatch',
     icon: RadioTower,
-    component: DispatchScreen,
+    component: DispatchBoardScreen,
     role: 'supervisor',
   },
   { name: 'HistoryTab', label: 'History', icon: History, component: HistoryScreen },

@@ -51,6 +51,21 @@ function collectTextSamples(frontLayerSelector: string): TextSample[] {
       });
   }
 
+  // Hit testing skips an element that ignores touches, such as a toast, although it covers text.
+  const untouchableElements = [...document.querySelectorAll<HTMLElement>('div')].filter(element => {
+    const { pointerEvents, backgroundColor } = getComputedStyle(element);
+    return (
+      pointerEvents === 'none' &&
+      (backgroundColor !== 'rgba(0, 0, 0, 0)' || listLines(element).length > 0)
+    );
+  });
+  const inlineStyles = new Map(
+    untouchableElements.map(element => [element, element.style.cssText]),
+  );
+  untouchableElements.forEach(element =>
+    element.style.setProperty('pointer-events', 'auto', 'important'),
+  );
+
   const samples: TextSample[] = [];
   for (const element of document.querySelectorAll<HTMLElement>(frontLayerSelector)) {
     const lines = listLines(element).filter(line => line.text.trim() !== '');
@@ -66,9 +81,6 @@ function collectTextSamples(frontLayerSelector: string): TextSample[] {
       (element instanceof SVGElement ? style.fill : style.color).match(/[\d.]+/g)?.map(Number) ??
       [];
     const opacity = alpha * getOpacity(element);
-    // Hit testing skips an element that ignores touches, such as a toast.
-    const inlineStyle = element.style.cssText;
-    element.style.setProperty('pointer-events', 'auto', 'important');
     for (const { text, box } of lines) {
       const y = box.top + box.height / 2;
       for (let x = box.left + 1; x < box.right - 1; x += sampleSpacing) {
@@ -87,8 +99,8 @@ function collectTextSamples(frontLayerSelector: string): TextSample[] {
         }
       }
     }
-    element.style.cssText = inlineStyle;
   }
+  inlineStyles.forEach((cssText, element) => (element.style.cssText = cssText));
   return samples;
 }
 

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/ui/Card';
+import { CountButton } from '../../../components/ui/CountButton';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { spacing } from '../../../theme/metrics';
 import type { ColorName } from '../../../theme/themes';
 import type { DispatchFilters } from '../dispatchFilters';
-import { CountButton } from './CountButton';
 
 interface Props {
   filters: DispatchFilters;

@@ -7,7 +7,7 @@ import { ActionBar } from '../../../components/ui/ActionBar';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { CountButton } from '../../dispatch/components/CountButton';
+import { CountButton } from '../../../components/ui/CountButton';
 import { formatCount } from '../../../domain/formatCount';
 import { spacing } from '../../../theme/metrics';
 import type { Importer } from '../importers';

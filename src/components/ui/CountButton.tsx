@@ -1,8 +1,8 @@
-import { AppText } from '../../../components/ui/AppText';
-import { Touchable } from '../../../components/ui/Touchable';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { radii, spacing } from '../../../theme/metrics';
-import type { ColorName } from '../../../theme/themes';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii, spacing } from '../../theme/metrics';
+import type { ColorName } from '../../theme/themes';
 
 interface Props {
   label: string;

@@ -25,7 +25,7 @@ import { DispatchFilterChips } from './components/DispatchFilterChips';
 import { EMPTY_FILTERS, hasActiveFilters } from './dispatchFilters';
 import { useDispatchBoard } from './useDispatchBoard';
 
-export function DispatchScreen() {
+export function DispatchBoardScreen() {
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrowWindow();
   const [filters, setFilters] = useState(EMPTY_FILTERS);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestTask, createTestUser } from '../../testing/factories';
 import { renderWithServices } from '../../testing/renderWithServices';
 import { enterText, pressControl } from '../../testing/userActions';
-import { DispatchScreen } from './DispatchScreen';
+import { DispatchBoardScreen } from './DispatchBoardScreen';
 
 const LAST_WEEK = '2026-03-03T10:00:00Z';
 
@@ -18,7 +18,7 @@ function renderBoard() {
       updated_at: LAST_WEEK,
     }),
   ];
-  return renderWithServices(<DispatchScreen />, {
+  return renderWithServices(<DispatchBoardScreen />, {
     user: createTestUser({ role: 'supervisor' }),
     records: { task },
   });
@@ -28,7 +28,7 @@ function listTaskTitles(): unknown[] {
   return screen.queryAllByText(/ fault$/).map(title => title.children[0]);
 }
 
-describe('DispatchScreen', () => {
+describe('DispatchBoardScreen', () => {
   it('omits tasks that finished before today', async () => {
     await renderBoard();
 
