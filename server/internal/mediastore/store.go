@@ -22,9 +22,9 @@ const (
 	uploadPartBytes       = 5 << 20
 	uploadPartConcurrency = 1
 
-	// Even so it needs about 35 MB for each large object, so only a few are written at once.
+	// Even so it needs about 35 MB for each large object, so they are written one at a time.
 	largeObjectBytes             = 10 << 20
-	maximumConcurrentLargeWrites = 2
+	maximumConcurrentLargeWrites = 1
 )
 
 // Content is a reader that knows its size, such as *bytes.Reader or *io.SectionReader.

@@ -58,6 +58,18 @@ it('displays a notification that arrives by both the socket and a pull once', as
   expect(listDisplayed()).toMatchObject([{ title: 'New task', body: 'T-07 · Yaw brake' }]);
 });
 
+it.each([
+  ['ios', 'Oil <min & falling'],
+  ['android', 'Oil &lt;min &amp; falling'],
+] as const)('passes text to %s so that it is shown as typed', async (platform, expectedBody) => {
+  const { channel } = createChannel(platform);
+  await channel.register();
+
+  await channel.deliverMessage({ ...ASSIGNMENT, body: 'Oil <min & falling' });
+
+  expect(listDisplayed().at(-1)?.body).toBe(expectedBody);
+});
+
 it('reports the message but displays nothing when permission is denied', async () => {
   setAuthorization(AuthorizationStatus.DENIED);
   const { channel, signalAssignment } = createChannel('android');

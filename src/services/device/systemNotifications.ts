@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import notifee, {
   AndroidImportance,
   type AndroidChannel,
@@ -26,6 +27,11 @@ const CONNECTION_CHANNEL: AndroidChannel = {
 
 const ANDROID_OPTIONS = { smallIcon: 'ic_notification', pressAction: { id: 'default' } };
 
+/** On Android the library parses a title and a body as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
 /** In the foreground the app draws its own banner, so the system only sounds and lists it. */
 export async function displayMessage(
   message: NotificationContent,
@@ -35,8 +41,8 @@ export async function displayMessage(
   await notifee.createChannel(channel);
   await notifee.displayNotification({
     id: message.id,
-    title: message.title,
-    body: message.body,
+    title: escapeText(message.title),
+    body: escapeText(message.body),
     data: { message: JSON.stringify(message) },
     android: { ...ANDROID_OPTIONS, channelId: channel.id, showTimestamp: true },
     ios: {

@@ -1,8 +1,9 @@
-import { ApiException, parseErrorResponse, parseJsonObject } from '../../api/apiError';
+import { ApiException, parseJsonObject } from '../../api/apiError';
+import { createTransfer } from '../../api/createTransfer';
 import type { Attachment } from '../../api/generated';
 import { getFileExtension, toLocalFileName } from '../../domain/attachments';
 import type { AttachmentItem, Upload } from '../../redux/uploads/slice';
-import type { TransferResponse, UploadRequest } from '../../services/FileTransfer';
+import type { UploadRequest } from '../../services/FileTransfer';
 import type { VideoPlayerProps } from '../../services/VideoPlayer';
 import type { AppContext } from '../SyncContext';
 
@@ -14,26 +15,6 @@ export function getStorageKey({ id, fileName }: AttachmentItem): string {
 
 export function getCachePath({ id, fileName }: AttachmentItem): string {
   return `attachments/${id}/${toLocalFileName(fileName)}`;
-}
-
-function createTransfer({ connection }: AppContext, path: string) {
-  const token = connection.getToken() ?? '';
-  return {
-    request: {
-      url: connection.getServerUrl() + path,
-      headers: { Authorization: `Bearer ${token}` },
-    },
-    throwNetworkError: (error: unknown): never => {
-      throw new ApiException({ kind: 'network' }, `transfer ${path}: ${String(error)}`);
-    },
-    throwResponseError: ({ status, body }: TransferResponse): never => {
-      const error = parseErrorResponse(status, body);
-      if (status === 401 && error.kind === 'problem') {
-        connection.handleUnauthorized(token);
-      }
-      throw new ApiException(error, `transfer ${path}: status ${status}`);
-    },
-  };
 }
 
 /** Resolves only once our API has confirmed the whole file. */
