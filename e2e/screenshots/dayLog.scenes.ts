@@ -12,10 +12,15 @@ test('technician’s day log', async ({ openPhone, capture }) => {
   await phone.page.keyboard.press('Enter');
   await expect(phone.getByText('Nothing logged')).toBeVisible();
   await capture(phone, 'empty');
+  await phone.failRequests('/day-logs');
+  await phone.tap('Sunday 2 June');
+  await expect(phone.getControl('Try again')).toBeVisible();
+  await capture(phone, 'error');
+  await phone.setOnline(false);
+  await capture(phone, 'offline');
 
   await phone.restart();
   await phone.tap('Day log');
-  await phone.setOnline(false);
   await phone.tap('Add entry');
   await phone.tap('Weather hold');
   await phone.fill('Note', 'Gusts over 15 m/s at hub height. Waited in the van at the substation.');

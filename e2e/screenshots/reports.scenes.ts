@@ -102,3 +102,15 @@ test('unavailable report', async ({ openPhone, capture }) => {
   await phone.setOnline(false);
   await capture(phone, 'detail-offline');
 });
+
+test('a colleague’s report', async ({ openPhone, server, capture }) => {
+  const report = await createReport(server);
+  const phone = await openPhone(ACCOUNTS.supervisor);
+  await phone.navigate('Drafts');
+  await expect(phone.getByText('Your team’s drafts')).toBeVisible();
+  await capture(phone, 'drafts-team');
+  await phone.navigate('ReportDetail', { reportId: report.id });
+  await capture(phone, 'detail-supervisor');
+  await phone.navigate('ReportEditor', { reportId: report.id });
+  await capture(phone, 'editor-denied');
+});

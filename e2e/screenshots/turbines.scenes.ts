@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { ACCOUNTS } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { findTurbine } from '../support/tasks';
@@ -42,4 +44,15 @@ test('turbine register', async ({ openPhone, capture }) => {
   await expect(phone.getByText('No history yet')).toBeVisible();
   await expect(phone.page.getByRole('status')).toBeHidden();
   await capture(phone, 'detail-empty');
+});
+
+test('site without turbines', async ({ openPhone, server, capture }) => {
+  const site = { id: randomUUID(), name: 'Scout Ridge', timezone: 'Europe/London' };
+  await server.getClient(ACCOUNTS.supervisor).call('createSite', { site });
+  const phone = await openPhone(ACCOUNTS.supervisor);
+  await phone.navigate('Turbines');
+  await phone.tap('Site');
+  await phone.tap(site.name);
+  await expect(phone.getByText('No turbines yet')).toBeVisible();
+  await capture(phone, 'list-empty');
 });

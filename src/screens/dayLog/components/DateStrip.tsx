@@ -21,12 +21,26 @@ interface Props {
 /** A row of days that ends with today at the right and scrolls into the past. */
 export function DateStrip({ today, selectedDate, loggedDates, onSelect }: Props) {
   const listRef = useRef<FlatList<number>>(null);
+  const pressedDateRef = useRef<CalendarDate>(undefined);
   const selectedIndex = Math.max(0, countDaysBetween(selectedDate, today));
   const dayOffsets = useMemo(
     () => Array.from({ length: selectedIndex + EARLIER_DAY_COUNT }, (_, index) => -index),
     [selectedIndex],
   );
-  const scrollOffset = Math.max(0, selectedIndex - VISIBLE_LATER_DAY_COUNT) * DATE_CELL_STRIDE;
+
+  /** A pressed date is already in view, and must not move under the finger. */
+  function revealSelectedDate() {
+    if (pressedDateRef.current !== selectedDate) {
+      const offset = Math.max(0, selectedIndex - VISIBLE_LATER_DAY_COUNT) * DATE_CELL_STRIDE;
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    }
+    pressedDateRef.current = undefined;
+  }
+
+  function selectDate(date: CalendarDate) {
+    pressedDateRef.current = date;
+    onSelect(date);
+  }
 
   return (
     <FlatList
@@ -44,8 +58,8 @@ export function DateStrip({ today, selectedDate, loggedDates, onSelect }: Props)
         length: DATE_CELL_STRIDE,
         offset: index * DATE_CELL_STRIDE,
       })}
-      // Each selection changes the content's width, and an earlier scroll would be clamped to the old one.
-      onContentSizeChange={() => listRef.current?.scrollToOffset({ offset: scrollOffset })}
+      // Each selection resizes the content, and an earlier scroll would be clamped to the old size.
+      onContentSizeChange={revealSelectedDate}
       renderItem={({ item: dayOffset }) => {
         const date = addDays(today, dayOffset);
         return (
@@ -54,7 +68,7 @@ export function DateStrip({ today, selectedDate, loggedDates, onSelect }: Props)
             isToday={date === today}
             isSelected={date === selectedDate}
             hasEntries={loggedDates.has(date)}
-            onPress={() => onSelect(date)}
+            onPress={() => selectDate(date)}
           />
         );
       }}

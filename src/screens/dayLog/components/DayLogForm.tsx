@@ -73,12 +73,12 @@ export function DayLogForm(options: DayLogFormOptions) {
         />
         <FormTextField
           multiline
+          optional
           autoFocus={isNew}
           control={form.control}
           name="note"
           label="Note"
           placeholder="What did you do?"
-          minLineCount={2}
         />
       </Card>
       <Card>
