@@ -66,11 +66,9 @@ test('past fixes', async ({ openPhone, capture }) => {
 
 test('error code catalogue', async ({ openPhone, server, capture }) => {
   const { site_id } = await findTurbine(server, 'T-01');
-  await server
-    .getClient(ACCOUNTS.supervisor)
-    .call('createTurbine', {
-      turbineCreate: { id: randomUUID(), site_id, tag: 'T-19', model: 'N117' },
-    });
+  await server.getClient(ACCOUNTS.supervisor).call('createTurbine', {
+    turbineCreate: { id: randomUUID(), site_id, tag: 'T-19', model: 'N117' },
+  });
   const phone = await openPhone(ACCOUNTS.supervisor);
   await phone.navigate('ErrorCodes');
   await phone.tap('N117');
