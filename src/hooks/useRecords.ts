@@ -1,6 +1,11 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { RecordType } from '../api/generated';
-import { selectAllRecords, selectCurrentRecords, selectRecord } from '../redux/records/selectors';
+import {
+  selectAllRecords,
+  selectCurrentRecords,
+  selectHistoryRecords,
+  selectRecord,
+} from '../redux/records/selectors';
 import type { LocalRecords } from '../redux/records/types';
 import { useAppSelector } from './useRuntime';
 
@@ -18,6 +23,23 @@ export function useAllRecords<TType extends RecordType>(type: TType): LocalRecor
   return useAppSelector(state => selectAllRecords(state, type));
 }
 
+/**
+ * Filters `useAllRecords` without scanning the history again after each save, provided that
+ * `isMatch` keeps its identity between renders.
+ */
+export function useMatchingRecords<TType extends RecordType>(
+  type: TType,
+  isMatch: (record: LocalRecords[TType]) => boolean,
+): LocalRecords[TType][] {
+  const currentRecords = useCurrentRecords(type);
+  const historyRecords = useAppSelector(state => selectHistoryRecords(state, type));
+  const historyMatches = useMemo(() => historyRecords.filter(isMatch), [historyRecords, isMatch]);
+  return useMemo(
+    () => currentRecords.filter(isMatch).concat(historyMatches),
+    [currentRecords, historyMatches, isMatch],
+  );
+}
+
 export function useIsHistoryLoaded(): boolean {
   return useAppSelector(state => state.records.isHistoryLoaded);
 }
@@ -32,13 +54,8 @@ export function useCachedRecord<TType extends RecordType>(
 
 /** The cached reports and inspections that are linked to a task, drafts included. */
 export function useTaskRecords(taskId: string) {
-  const reports = useAllRecords('report');
-  const inspections = useAllRecords('inspection');
-  return useMemo(
-    () => ({
-      reports: reports.filter(report => report.task_id === taskId),
-      inspections: inspections.filter(inspection => inspection.task_id === taskId),
-    }),
-    [reports, inspections, taskId],
-  );
+  const isLinked = useCallback(({ task_id }: { task_id?: string }) => task_id === taskId, [taskId]);
+  const reports = useMatchingRecords('report', isLinked);
+  const inspections = useMatchingRecords('inspection', isLinked);
+  return useMemo(() => ({ reports, inspections }), [reports, inspections]);
 }

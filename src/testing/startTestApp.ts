@@ -1,7 +1,14 @@
-import type { RecordType, ReferenceData, Session, User } from '../api/generated';
+import {
+  api,
+  type RecordType,
+  type ReferenceData,
+  type Session,
+  type User,
+} from '../api/generated';
 import { createId } from '../domain/createId';
 import { HOUR_MS, toInstant } from '../domain/siteTime';
 import type { ConfirmedRecords } from '../redux/records/types';
+import type { AppStore } from '../redux/store';
 import { getRuntime } from '../sync/runtime';
 import { storeSession } from '../sync/session/sessionStorage';
 import { createTestChangePage, createTestReferenceData, createTestTurbine } from './factories';
@@ -9,6 +16,11 @@ import { FakeApiServer, type FakeRequest } from './FakeApiServer';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 
 export const TEST_SERVER_URL = 'https://uptower.test';
+
+const startedStores: AppStore[] = [];
+
+// RTK Query expires unused results on real timers, which would keep Jest from exiting.
+afterAll(() => startedStores.forEach(store => store.dispatch(api.util.resetApiState())));
 
 export interface TestAppOptions {
   user?: User;
@@ -67,6 +79,7 @@ export async function startTestApp(options: TestAppOptions = {}) {
   }
 
   const runtime = getRuntime(services);
+  startedStores.push(runtime.store);
   await runtime.ready;
   // Otherwise redux-persist writes the defaults on a real timer, in the middle of the test.
   await runtime.persistor.flush();

@@ -9,11 +9,15 @@ import type { ConfirmedRecords, LocalRecords, RecordTables } from './types';
 interface RecordSelectors<TRecord> {
   selectById(state: RootState, id: string): TRecord | undefined;
   selectCurrent(state: RootState): TRecord[];
+  selectHistory(state: RootState): TRecord[];
   selectAll(state: RootState): TRecord[];
 }
 
 /** A confirmed record is a local record that has no edits. */
 type LocalTables = { [TType in RecordType]: Record<string, LocalRecords[TType]> };
+
+/** Returns the previous list when the new one has the same elements. */
+const STABLE_LIST_OPTIONS = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
 function groupByRecordId(items: OutboxItem[]): Map<string, OutboxItem[]> {
   const groups = new Map<string, OutboxItem[]>();
@@ -32,7 +36,7 @@ function createRecordSelectors<TType extends RecordType>(
   const selectItems = createSelector(
     [(state: RootState) => state.outbox],
     items => items.filter(item => OPERATIONS[item.operation].entity === type),
-    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+    STABLE_LIST_OPTIONS,
   );
 
   /** The records that have outbox items. A record that an item deletes maps to undefined. */
@@ -55,13 +59,22 @@ function createRecordSelectors<TType extends RecordType>(
       ),
   );
 
-  const selectHistory = createSelector([selectHistoryTable], table => Object.values(table));
+  const selectEditedHistoryIds = createSelector(
+    [selectEdited, selectHistoryTable],
+    (edited, table) => [...edited.keys()].filter(id => id in table),
+    STABLE_LIST_OPTIONS,
+  );
+
+  const selectHistory = createSelector(
+    [selectHistoryTable, selectEditedHistoryIds],
+    (table, editedIds) => Object.values(table).filter(({ id }) => !editedIds.includes(id)),
+  );
 
   return {
     selectCurrent,
-    selectAll: createSelector(
-      [selectCurrent, selectHistory, selectEdited],
-      (current, history, edited) => current.concat(history.filter(({ id }) => !edited.has(id))),
+    selectHistory,
+    selectAll: createSelector([selectCurrent, selectHistory], (current, history) =>
+      current.concat(history),
     ),
     selectById(state, id) {
       const edited = selectEdited(state);
@@ -106,6 +119,14 @@ export function selectCurrentRecords<TType extends RecordType>(
   type: TType,
 ): LocalRecords[TType][] {
   return SELECTORS[type].selectCurrent(state);
+}
+
+/** The cached records that are not current. Saving current work does not change this list. */
+export function selectHistoryRecords<TType extends RecordType>(
+  state: RootState,
+  type: TType,
+): LocalRecords[TType][] {
+  return SELECTORS[type].selectHistory(state);
 }
 
 export function selectAllRecords<TType extends RecordType>(
