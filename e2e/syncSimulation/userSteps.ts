@@ -112,7 +112,10 @@ const saveReport: Step = (schedule, phone) => {
 const answerChecklistItem: Step = (schedule, phone) => {
   const { random, turbineId, backend } = schedule;
   const { inspections } = listOwnRecords(phone.state);
-  const editableInspections = inspections.filter(run => isDraft(run) || run.syncState === 'failed');
+  // An answer after the submission is invalid input, which must be kept although it is refused.
+  const editableInspections = inspections.filter(
+    run => isDraft(run) || (run.syncState === 'failed' && !schedule.isUncontended),
+  );
   const inspection = random.pickElement([undefined, ...editableInspections]);
   const id = inspection?.id ?? randomUUID();
   const itemKey = random.pickElement(CHECKLIST_ITEM_KEYS) ?? '';

@@ -53,7 +53,8 @@ function mergeResults(inspection: LocalInspection, item: InspectionSave): Inspec
 function applySave(inspection: LocalInspection, item: InspectionSave): LocalInspection {
   const results = mergeResults(inspection, item);
   const savedInspection = { ...inspection, results, updated_at: item.occurredAt };
-  return item.payload.status === 'submitted'
+  // Only a draft can be edited, so a refused submission must show as one.
+  return item.payload.status === 'submitted' && item.status !== 'refused'
     ? { submitted_at: item.occurredAt, ...savedInspection, status: 'submitted' }
     : savedInspection;
 }

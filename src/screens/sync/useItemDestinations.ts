@@ -42,5 +42,6 @@ export function useItemDestinations(item: OutboxItem): ItemDestinations {
     createDayLogEntry: editDayLogEntry,
     updateDayLogEntry: editDayLogEntry,
   };
-  return { openRecord: openers[entity], editRecord: editors[operation] };
+  const isImmutable = 'results' in record && record.status === 'submitted';
+  return { openRecord: openers[entity], editRecord: isImmutable ? undefined : editors[operation] };
 }

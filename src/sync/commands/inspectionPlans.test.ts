@@ -63,3 +63,38 @@ test('a correction keeps the answers of the refused submission', async () => {
     results: [{ item_key: 'oil' }, { item_key: 'pads' }],
   });
 });
+
+describe('after a queued submission', () => {
+  const submission: InspectionCreate = { ...createAnswer('oil'), status: 'submitted' };
+
+  test('a second tap on Submit queues nothing', async () => {
+    const app = await startWithDraft(false);
+    await app.commands.saveInspection(submission);
+
+    await app.commands.saveInspection(submission);
+
+    expect(app.state.outbox).toHaveLength(1);
+  });
+
+  test('a changed answer is queued, not dropped', async () => {
+    const app = await startWithDraft(false);
+    await app.commands.saveInspection(submission);
+
+    await app.commands.saveInspection({ ...createAnswer('oil', 'na'), status: 'submitted' });
+
+    expect(app.state.outbox.at(-1)).toMatchObject({ payload: { results: [{ result: 'na' }] } });
+  });
+
+  test('a refusal makes the inspection an editable draft again', async () => {
+    const app = await startWithDraft(true);
+    app.server.refuse('PUT /inspections/*', { status: 422 });
+
+    await app.commands.saveInspection(submission);
+    await app.waitUntilBlocked();
+
+    expect(app.getRecord('inspection', draft.id)).toMatchObject({
+      status: 'draft',
+      syncState: 'failed',
+    });
+  });
+});

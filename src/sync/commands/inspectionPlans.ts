@@ -55,14 +55,23 @@ function listReplacedSaves(saves: InspectionSave[], input: InspectionCreate): In
   return isFull ? [] : supersededSaves;
 }
 
+/** A second tap on Submit changes no answer. A save that changes one is always queued. */
+function isRepeatedSubmission({ state }: PlanContext, input: InspectionCreate): boolean {
+  const inspection = selectRecord(state, 'inspection', input.id);
+  if (inspection?.status !== 'submitted') {
+    return false;
+  }
+  const answers = mergeAnswers([], inspection.results);
+  return JSON.stringify(mergeAnswers(answers, input.results)) === JSON.stringify(answers);
+}
+
 /** `input.results` needs only the answers that changed. */
 export function planInspectionSave(context: PlanContext, input: InspectionCreate): OutboxChange {
   const { state } = context;
   const { id, turbine_id, task_id, template_version_id, started_at, status } = input;
   const saves = listItemsOf(state, id, ['createInspection', 'updateInspection']);
   const replacedItems = listReplacedSaves(saves, input);
-  const isRepeatedSubmission = status === 'submitted' && saves.at(-1)?.payload.status === status;
-  if (isRepeatedSubmission && replacedItems.length === 0) {
+  if (replacedItems.length === 0 && isRepeatedSubmission(context, input)) {
     return {};
   }
 
