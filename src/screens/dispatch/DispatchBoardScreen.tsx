@@ -22,13 +22,13 @@ import { useSites, useSiteTimezone } from '../../hooks/useReferenceData';
 import { spacing } from '../../theme/metrics';
 import { DispatchCounts } from './components/DispatchCounts';
 import { DispatchFilterChips } from './components/DispatchFilterChips';
-import { EMPTY_FILTERS, hasActiveFilters } from './dispatchFilters';
+import { UNFILTERED_BOARD, hasActiveFilters } from './dispatchFilters';
 import { useDispatchBoard } from './useDispatchBoard';
 
 export function DispatchBoardScreen() {
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrowWindow();
-  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const [filters, setFilters] = useState(UNFILTERED_BOARD);
   const [isSearching, setIsSearching] = useState(false);
   const today = getSiteDate(useNow(), useSiteTimezone(filters.siteId));
   const siteCount = useSites().length;
@@ -87,7 +87,7 @@ export function DispatchBoardScreen() {
       showsSites={siteCount > 1 && !filters.siteId}
       emptyState={
         hasActiveFilters(filters) ? (
-          <NoMatchesState onClear={() => setFilters(EMPTY_FILTERS)} />
+          <NoMatchesState onClear={() => setFilters(UNFILTERED_BOARD)} />
         ) : (
           <EmptyState
             title="No open tasks"

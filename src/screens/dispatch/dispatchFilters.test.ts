@@ -5,7 +5,7 @@ import {
   TEST_CREW_ID,
   TEST_DATE,
 } from '../../testing/factories';
-import { EMPTY_FILTERS, filterTasks, type DispatchFilters } from './dispatchFilters';
+import { UNFILTERED_BOARD, filterTasks, type DispatchFilters } from './dispatchFilters';
 
 const member = createTestPerson({ crew_id: TEST_CREW_ID });
 const turbine = createTestTurbine({ id: 'other-turbine', tag: 'CB-03' });
@@ -52,7 +52,7 @@ describe('filterTasks', () => {
     ["the assignee's name", { searchText: 'amara' }, ['Pitch']],
     ['two filters together', { due: 'today', statuses: ['paused'] }, []],
   ])('filters by %s', (_name, filters, expectedTitles) => {
-    const actualTasks = filterTasks(TASKS, { ...EMPTY_FILTERS, ...filters }, CONTEXT);
+    const actualTasks = filterTasks(TASKS, { ...UNFILTERED_BOARD, ...filters }, CONTEXT);
 
     expect(actualTasks.map(task => task.title)).toEqual(expectedTitles);
   });

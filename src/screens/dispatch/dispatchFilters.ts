@@ -16,7 +16,7 @@ export interface DispatchFilters {
   searchText: string;
 }
 
-export const EMPTY_FILTERS: DispatchFilters = { statuses: [], assignment: {}, searchText: '' };
+export const UNFILTERED_BOARD: DispatchFilters = { statuses: [], assignment: {}, searchText: '' };
 
 /** What matching a task needs besides the task's own fields. */
 export interface FilterContext {

@@ -8,6 +8,7 @@ import { IconTile } from '../../../components/ui/IconTile';
 import { formatCount } from '../../../domain/formatCount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDayLogSummary } from '../../../hooks/useDayLog';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useDraftCount } from '../../../hooks/useUnfinishedReports';
 import { spacing } from '../../../theme/metrics';
 
@@ -19,6 +20,7 @@ export function ShortcutTiles() {
   const navigation = useAppNavigation();
   const dayLogSummary = useDayLogSummary();
   const draftCount = useDraftCount();
+  const { isInitialLoad } = useSyncStatus();
   const { width } = useWindowDimensions();
 
   const tiles = [
@@ -43,7 +45,7 @@ export function ShortcutTiles() {
           {width >= MIN_WIDTH_FOR_ICONS && icon}
           <View style={styles.titles}>
             <AppText variant="label">{title}</AppText>
-            <AppText variant="secondary">{subtitle}</AppText>
+            {!isInitialLoad && <AppText variant="secondary">{subtitle}</AppText>}
           </View>
         </Card>
       ))}
