@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App';
 import { HOUR_MS, MINUTE_MS } from './domain/siteTime';
 import { createTestUser, TEST_TURBINE_ID } from './testing/factories';
+import { createFakeServices } from './testing/fakes/createFakeServices';
 import {
   createTestSession,
   startTestApp,
@@ -52,6 +53,15 @@ async function openProfile(options?: TestAppOptions) {
 }
 
 describe('signing in', () => {
+  it('prefills the suggested server address on first launch', async () => {
+    const services = createFakeServices();
+    services.buildConfig.suggestedServerUrl = TEST_SERVER_URL;
+
+    await renderApp({ services, isSignedIn: false });
+
+    expect(screen.getByLabelText('Server address')).toHaveDisplayValue(TEST_SERVER_URL);
+  });
+
   it('does not contact an http server from a release build', async () => {
     const { server } = await renderApp({ isSignedIn: false });
 

@@ -21,7 +21,7 @@ export function ServerAddressScreen({
   const isChange = route.name === 'ServerChange';
   const { form, submitForm, isSubmitting, formError } = useRequestForm({
     schema: z.object({ address: createServerAddressSchema(buildConfig.isHttpAllowed) }),
-    defaultValues: { address: serverUrl ?? buildConfig.suggestedServerUrl ?? '' },
+    defaultValues: { address: serverUrl || (buildConfig.suggestedServerUrl ?? '') },
     sendRequest: async ({ address }) => {
       await setServerUrl(address);
       if (isChange) {
