@@ -74,6 +74,22 @@ it('publishes edited and reordered items as a new version with the same keys', a
   });
 });
 
+it('omits empty sections when publishing', async () => {
+  const { server } = await openEditor();
+  await pressControl('Add section');
+  await enterText('Section title', 'Tower');
+  await pressControl('Done');
+  await screen.findByText('2 items in 2 sections');
+
+  await pressControl('Publish');
+  await pressControl('Publish now');
+
+  await screen.findByText('Version 2 published');
+  expect(server.listRequests('POST /templates')).toMatchObject([
+    { body: { sections: [{ title: 'Nacelle' }] } },
+  ]);
+});
+
 it('rejects a maximum below the minimum', async () => {
   await openEditor();
 

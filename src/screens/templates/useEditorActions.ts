@@ -30,7 +30,8 @@ export function useEditorActions(
       const { name, sections } = edits.content;
       const version = await saveTemplate({
         name: name.trim(),
-        sections,
+        // A draft keeps its empty sections; in a run they would be headings without items.
+        sections: sections.filter(section => intent !== 'publish' || section.items.length > 0),
         published: intent === 'publish',
       });
       void edits.clearEdits();
