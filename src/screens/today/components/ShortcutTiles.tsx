@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDayLogSummary } from '../../../hooks/useDayLog';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useDraftCount } from '../../../hooks/useUnfinishedReports';
-import { spacing } from '../../../theme/metrics';
+import { sizes, spacing } from '../../../theme/metrics';
 
 /** In a narrower window, the two tiles fit one row only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 380;
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: sizes.touchTarget,
     maxWidth: '100%',
     padding: spacing.md,
   },
