@@ -15,7 +15,7 @@ import (
 )
 
 const (
-	// A document with this many photos is about 15 MB, which still passes as an email attachment.
+	// Every embedded photo stays in memory until the document is encoded.
 	maxPhotoCount            = 200
 	concurrentPhotoReadCount = 4
 )

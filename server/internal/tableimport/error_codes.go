@@ -106,7 +106,7 @@ func planErrorCodeChanges(ctx context.Context, querier database.Querier, model s
 // readErrorCode returns the code as the app stores a typed one: "e-104" is E-104, and "2:1" is 2-1.
 func readErrorCode(row *row) string {
 	text := row.readIdentifier(codeField)
-	code := strings.ReplaceAll(text, ":", "-")
+	code := strings.ReplaceAll(trimZeroFraction(text), ":", "-")
 	if !errorCodePattern.MatchString(code) {
 		row.reject(codeField, "invalid", "The code “%s” can have only letters, digits, - and _.", text)
 	}

@@ -5,6 +5,8 @@ import (
 	"regexp"
 	"strconv"
 	"strings"
+
+	"golang.org/x/text/width"
 )
 
 const maxReadingMagnitude = 1e12
@@ -64,7 +66,7 @@ func (f numberFormat) readNumber(row *row, field field) *float64 {
 
 // parseNumber returns the value of text under each decimal separator, or nil where it is invalid.
 func parseNumber(text string) (pointValue, commaValue *float64) {
-	text = strings.Replace(text, "−", "-", 1)
+	text = strings.Replace(width.Fold.String(text), "−", "-", 1)
 	return parseWithDecimalPoint(text), parseWithDecimalPoint(separatorSwapper.Replace(text))
 }
 

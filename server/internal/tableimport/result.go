@@ -54,20 +54,23 @@ func (b *resultBuilder) addUnchanged() {
 func (b *resultBuilder) addCreated(row *row, title string, details ...string) {
 	b.CreatedCount++
 	if b.CreatedCount <= maxPreviewRowCountPerAction {
-		b.addPreviewRow(row, api.PreviewRowActionCreate, title, details)
+		b.addPreviewRow(row, api.PreviewRowActionCreate, title, joinDetails(details, " · "))
 	}
 }
 
 func (b *resultBuilder) addUpdated(row *row, title string, changes ...string) {
 	b.UpdatedCount++
 	if b.UpdatedCount <= maxPreviewRowCountPerAction {
-		b.addPreviewRow(row, api.PreviewRowActionUpdate, title, changes)
+		b.addPreviewRow(row, api.PreviewRowActionUpdate, title, joinDetails(changes, "\n"))
 	}
 }
 
-func (b *resultBuilder) addPreviewRow(row *row, action api.PreviewRowAction, title string, details []string) {
-	summary := strings.Join(slices.DeleteFunc(details, func(detail string) bool { return detail == "" }), " · ")
+func (b *resultBuilder) addPreviewRow(row *row, action api.PreviewRowAction, title, summary string) {
 	b.PreviewRows = append(b.PreviewRows, api.PreviewRow{RowNumber: row.RowNumber, Action: action, Title: title, Summary: summary})
+}
+
+func joinDetails(details []string, separator string) string {
+	return strings.Join(slices.DeleteFunc(details, func(detail string) bool { return detail == "" }), separator)
 }
 
 // describeChange returns "Model: MM82 → MM92", or nothing for equal values.

@@ -7,6 +7,8 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"golang.org/x/text/width"
+
 	"uptower/api"
 	"uptower/internal/tablereader"
 )
@@ -15,6 +17,9 @@ var (
 	formulaErrorPattern = regexp.MustCompile(`^#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|SPILL!|##+)$`)
 	// Excel saves a number of 12 or more digits to CSV as it displays it: 1.23457E+14.
 	roundedNumberPattern = regexp.MustCompile(`^\d([.,]\d+)?[Ee]\+\d+$`)
+	// Excel converts a typed 2-1 to a date, which it displays as 02-Jan.
+	convertedDatePattern = regexp.MustCompile(`^\d{1,2}-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(-\d+)?$`)
+	zeroFractionPattern  = regexp.MustCompile(`^(\d+)[.,]00?$`)
 	nullMarkers          = []string{"-", "--", "–", "—", "?", "n/a", "na", "n.a.", "nan", "none", "null", "unknown"}
 )
 
@@ -63,7 +68,15 @@ func (r *row) readIdentifier(field field) string {
 	if roundedNumberPattern.MatchString(text) {
 		r.reject(field, "digits_lost", "The spreadsheet shortened the %s to %s. Import the xlsx file, or format the column as text.", field.label, text)
 	}
+	if convertedDatePattern.MatchString(text) {
+		r.reject(field, "converted_to_date", "The spreadsheet turned the %s into the date %s. Format the column as text, and retype it.", field.label, text)
+	}
 	return text
+}
+
+// trimZeroFraction converts 20.0, which data tools write for a whole number, to 20.
+func trimZeroFraction(identifier string) string {
+	return zeroFractionPattern.ReplaceAllString(identifier, "$1")
 }
 
 // duplicateDetector holds the number of the first valid row with each key.
@@ -78,7 +91,7 @@ func (d duplicateDetector[Key]) checkRow(row *row, field field, key Key) {
 	}
 }
 
-// foldText returns a key that ignores case and the width of white space.
+// foldText returns a key that ignores case, character width and repeated white space.
 func foldText(text string) string {
-	return strings.ToLower(strings.ToUpper(strings.Join(strings.Fields(text), " ")))
+	return strings.ToLower(strings.ToUpper(strings.Join(strings.Fields(width.Fold.String(text)), " ")))
 }

@@ -113,7 +113,7 @@ func planTurbineChanges(ctx context.Context, querier database.Querier, siteID uu
 		stored, exists := turbinesByTag[foldText(tag)]
 		turbine := stored
 		turbine.Model = cmp.Or(row.readText(modelField), stored.Model)
-		turbine.Serial = cmp.Or(row.readIdentifier(serialField), stored.Serial)
+		turbine.Serial = cmp.Or(trimZeroFraction(row.readIdentifier(serialField)), stored.Serial)
 		duplicates.checkRow(row, tagField, foldText(tag))
 
 		switch {

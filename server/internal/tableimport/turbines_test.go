@@ -78,7 +78,7 @@ func TestImportTurbinesCreatesAndUpdatesByTag(t *testing.T) {
 	result := importTurbines(site, "Tag,Model,Serial\nt-01,MM82,91\nT-02,V90,92\n")
 
 	assert.Equal(t, []api.PreviewRow{
-		{RowNumber: 2, Action: api.PreviewRowActionUpdate, Title: "T-01", Summary: "Model: MM92 → MM82 · Serial: 91"},
+		{RowNumber: 2, Action: api.PreviewRowActionUpdate, Title: "T-01", Summary: "Model: MM92 → MM82\nSerial: 91"},
 		{RowNumber: 3, Action: api.PreviewRowActionCreate, Title: "T-02", Summary: "V90 · 92"},
 	}, result.PreviewRows)
 	assert.ElementsMatch(t, []string{"T-01|MM82|91", "T-02|V90|92"}, listRegister(site))
@@ -161,12 +161,13 @@ func TestImportTurbinesRejectsRowWithItsCause(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
 	testCases := map[string]struct{ row, expectedField, expectedMessage string }{
-		"required":         {",V90,1", "tag", "The tag is empty."},
-		"too_long":         {strings.Repeat("ü", 61) + ",V90,1", "tag", "The tag is longer than 60 characters."},
-		"duplicate":        {"t-02,V90,1", "tag", "“t-02” is already in row 2."},
-		"formula_error":    {"T-03,#N/A,1", "model", "The model shows the spreadsheet error #N/A."},
-		"digits_lost":      {"T-03,V90,1.23457E+14", "serial", "The spreadsheet shortened the serial number to 1.23457E+14. Import the xlsx file, or format the column as text."},
-		"invalid_encoding": {"S\ufffdd,V90,1", "tag", "The tag “S\ufffdd” has an unreadable character. Retype it, and save the file as xlsx."},
+		"required":          {",V90,1", "tag", "The tag is empty."},
+		"too_long":          {strings.Repeat("ü", 61) + ",V90,1", "tag", "The tag is longer than 60 characters."},
+		"duplicate":         {"t-02,V90,1", "tag", "“t-02” is already in row 2."},
+		"formula_error":     {"T-03,#N/A,1", "model", "The model shows the spreadsheet error #N/A."},
+		"digits_lost":       {"T-03,V90,1.23457E+14", "serial", "The spreadsheet shortened the serial number to 1.23457E+14. Import the xlsx file, or format the column as text."},
+		"converted_to_date": {"02-Jan,V90,1", "tag", "The spreadsheet turned the tag into the date 02-Jan. Format the column as text, and retype it."},
+		"invalid_encoding":  {"S\ufffdd,V90,1", "tag", "The tag “S\ufffdd” has an unreadable character. Retype it, and save the file as xlsx."},
 	}
 	for expectedCode, testCase := range testCases {
 		t.Run(expectedCode, func(t *testing.T) {

@@ -30,7 +30,7 @@ var (
 	ErrNoRows            = errors.New("table has no rows below its header")
 )
 
-// Table is the content of a file without its title rows and empty rows.
+// Table is the content of a file without its title rows, empty rows and layout rows.
 type Table struct {
 	// Headers has one unique, non-empty name for each column.
 	Headers []string
@@ -79,14 +79,14 @@ func Read(source io.Reader, fields []Field) (Table, error) {
 	}
 
 	headerIndex := findHeader(rows, fields).rowIndex
-	rowCount := len(rows) - headerIndex - 1
-	if rowCount <= 0 {
-		return Table{}, ErrNoRows
-	}
-	if rowCount > MaxRowCount {
+	if len(rows)-headerIndex-1 > MaxRowCount {
 		return Table{}, ErrTooManyRows
 	}
-	return Table{Headers: nameColumns(rows[headerIndex:]), Rows: rows[headerIndex+1:], IsWorkbook: isWorkbook}, nil
+	rows = removeLayoutRows(rows[headerIndex:])
+	if len(rows) <= 1 {
+		return Table{}, ErrNoRows
+	}
+	return Table{Headers: nameColumns(rows), Rows: rows[1:], IsWorkbook: isWorkbook}, nil
 }
 
 // appendRow normalizes cells in place and appends them to rows, unless all are empty.
@@ -123,5 +123,15 @@ func normalizeCell(cell string) string {
 			return character
 		}
 	}, cell)
-	return strings.TrimSpace(norm.NFC.String(visibleText))
+	return unwrapTextFormula(strings.TrimSpace(norm.NFC.String(visibleText)))
+}
+
+// unwrapTextFormula converts ="007", with which CSV exporters protect leading zeros, to 007.
+func unwrapTextFormula(cell string) string {
+	text, hasPrefix := strings.CutPrefix(cell, `="`)
+	text, hasSuffix := strings.CutSuffix(text, `"`)
+	if hasPrefix && hasSuffix {
+		return text
+	}
+	return cell
 }

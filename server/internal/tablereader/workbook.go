@@ -7,6 +7,8 @@ import (
 	"io"
 	"math/big"
 	"regexp"
+	"strconv"
+	"strings"
 
 	"github.com/xuri/excelize/v2"
 )
@@ -14,7 +16,10 @@ import (
 // maxUnzippedBytes bounds the decompressed size of a workbook. The library's default is 16 GB.
 const maxUnzippedBytes = 128 << 20
 
-var scientificNotation = regexp.MustCompile(`^-?\d(\.\d+)?E\+\d{2}$`)
+var (
+	displayedNumberPattern = regexp.MustCompile(`^-?\d+(,\d{3})*(\.\d+)?(E[+-]\d{2})?$`)
+	storedNumberPattern    = regexp.MustCompile(`^-?\d+(\.\d+)?([Ee][+-]?\d{1,3})?$`)
+)
 
 func readWorkbookRows(content []byte, fields []Field, rowLimit int) (rows []Row, err error) {
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{
@@ -66,7 +71,7 @@ func readSheetRows(workbook *excelize.File, sheetName string, rowLimit int) (row
 			return rows, wrapSheetError(sheetName, err)
 		}
 		for index := range min(len(cells), len(storedCells)) {
-			cells[index] = expandLongNumber(cells[index], storedCells[index])
+			cells[index] = restoreNumber(cells[index], storedCells[index])
 		}
 		if rows, err = appendRow(rows, rowNumber, cells); err != nil {
 			return rows, err
@@ -78,15 +83,29 @@ func readSheetRows(workbook *excelize.File, sheetName string, rowLimit int) (row
 	return rows, nil
 }
 
-// expandLongNumber returns every digit of an integer that is displayed like 1.23457E+14.
-func expandLongNumber(displayedValue, storedValue string) string {
-	if !scientificNotation.MatchString(displayedValue) {
+// restoreNumber undoes a number format that rounds or groups digits, as in 1.23457E+14, 2 for 2.45
+// or 1,500. The result has a decimal point.
+func restoreNumber(displayedValue, storedValue string) string {
+	if !displayedNumberPattern.MatchString(displayedValue) || !storedNumberPattern.MatchString(storedValue) {
 		return displayedValue
 	}
-	if number, isNumber := new(big.Rat).SetString(storedValue); isNumber && number.IsInt() {
-		return number.Num().String()
+	storedNumber, isNumber := new(big.Rat).SetString(storedValue)
+	switch {
+	case !isNumber, isExactDecimal(displayedValue, storedNumber):
+		return displayedValue
+	case storedNumber.IsInt():
+		return storedNumber.Num().String()
+	default:
+		// Excel stores 17 digits, of which 15 are significant.
+		value, _ := storedNumber.Float64()
+		return strconv.FormatFloat(value, 'g', 15, 64)
 	}
-	return displayedValue
+}
+
+// isExactDecimal reports whether text is number with only zeros added, as in 00041 or 1.10.
+func isExactDecimal(text string, number *big.Rat) bool {
+	parsedNumber, isNumber := new(big.Rat).SetString(text)
+	return isNumber && !strings.Contains(text, "E") && parsedNumber.Cmp(number) == 0
 }
 
 func wrapSheetError(sheetName string, err error) error {

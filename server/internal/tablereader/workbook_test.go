@@ -54,11 +54,14 @@ func TestReadWorkbookKeepsSerialsExact(t *testing.T) {
 		numberFormat string
 		expected     string
 	}{
-		"15 digits":          {123456789012345, "General", "123456789012345"},
-		"18 digits":          {123456789012345678, "General", "123456789012345678"},
-		"scientific format":  {123456789012, "0.00E+00", "123456789012"},
-		"zero-padded format": {41, "00000", "00041"},
-		"numeric text":       {"1E5", "@", "1E5"},
+		"15 digits":           {123456789012345, "General", "123456789012345"},
+		"18 digits":           {123456789012345678, "General", "123456789012345678"},
+		"scientific format":   {123456789012, "0.00E+00", "123456789012"},
+		"grouped format":      {100070, "#,##0", "100070"},
+		"rounding format":     {2.45, "0", "2.45"},
+		"text like a decimal": {"1.10", "@", "1.10"},
+		"zero-padded format":  {41, "00000", "00041"},
+		"numeric text":        {"1E5", "@", "1E5"},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import { getProblem } from '../../api/apiError';
 import { createTransfer } from '../../api/createTransfer';
@@ -36,7 +37,7 @@ export function useShareExport() {
   const [isDownloading, setIsDownloading] = useState(false);
   const controllerRef = useRef<AbortController>(undefined);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  useFocusEffect(useCallback(() => () => controllerRef.current?.abort(), []));
 
   async function downloadExport(request: ExportRequest, signal: AbortSignal) {
     const name = toLocalFileName(`${request.name}.${request.format}`);

@@ -22,13 +22,12 @@ export function describeFileError(error: unknown): string | undefined {
   return fileError && FILE_MESSAGES_BY_CODE[fileError.code];
 }
 
-/** "6 added, 1 updated, 2 rejected" */
+/** "6 added, 1 updated, 2 unchanged" */
 export function summarizeImport(result: ImportResult): string {
   const counts = {
     added: result.created_count,
     updated: result.updated_count,
     unchanged: result.unchanged_count,
-    rejected: result.rejected_count,
   };
   return Object.entries(counts)
     .filter(([, count]) => count > 0)

@@ -51,7 +51,7 @@ export function PreviewStep({ header, importer, result, onConfirm, onBack }: Pro
             <Button
               label={`Import ${formatCount(changeCount, importer.rowNoun)}`}
               loading={isImporting}
-              onPress={confirmImport}
+              onPress={() => void confirmImport()}
             />
           ) : (
             <Button variant="secondary" label="Back to columns" onPress={onBack} />

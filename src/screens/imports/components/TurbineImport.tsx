@@ -27,7 +27,7 @@ export function TurbineImport({ initialSiteId }: Props) {
             <SelectField
               label="Add to site"
               placeholder="Choose a site"
-              error={isMissing ? 'Choose the site that these turbines stand at' : undefined}
+              error={isMissing ? 'Choose the site first' : undefined}
               options={sites.map(({ id, name }) => ({ value: id, label: name }))}
               value={siteId}
               onChange={setSiteId}
