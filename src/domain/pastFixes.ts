@@ -23,10 +23,12 @@ export function listPastFixes<TReport extends FixReport>(
   return reports
     .filter(report => report.status === 'submitted' && report.error_codes.includes(errorCode))
     .filter(report => isOnTurbine(report) || isOnModel(report))
+    .map(report => ({ report, startedAtMs: toMilliseconds(report.started_at) }))
     .sort(
       (first, second) =>
-        Number(isOnTurbine(second)) - Number(isOnTurbine(first)) ||
-        toMilliseconds(second.started_at) - toMilliseconds(first.started_at),
+        Number(isOnTurbine(second.report)) - Number(isOnTurbine(first.report)) ||
+        second.startedAtMs - first.startedAtMs,
     )
-    .slice(0, MAX_PAST_FIX_COUNT);
+    .slice(0, MAX_PAST_FIX_COUNT)
+    .map(({ report }) => report);
 }

@@ -1,9 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import type { ErrorCode } from '../api/generated';
 import { isValidErrorCode } from '../domain/errorCodes';
 import { listPastFixes } from '../domain/pastFixes';
 import type { LocalReport } from '../redux/records/types';
-import { useAllRecords } from './useRecords';
+import { useMatchingRecords } from './useRecords';
 import { useReferenceLookup } from './useReferenceData';
 import { useWorkspace } from './useRuntime';
 import { useIsOnline } from './useSyncStatus';
@@ -12,7 +12,11 @@ import { useIsOnline } from './useSyncStatus';
 export function usePastFixes(turbineId: string, errorCode: ErrorCode): LocalReport[] {
   const { pastFixes } = useWorkspace();
   const isOnline = useIsOnline();
-  const reports = useAllRecords('report');
+  const hasCode = useCallback(
+    (report: LocalReport) => report.error_codes.includes(errorCode),
+    [errorCode],
+  );
+  const reports = useMatchingRecords('report', hasCode);
   const { turbines } = useReferenceLookup();
 
   useEffect(() => {
