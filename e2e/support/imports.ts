@@ -4,7 +4,7 @@ import type { Phone } from './Phone';
 export async function chooseSpreadsheet(
   phone: Phone,
   content: string | Buffer,
-  { name = 'register.csv', controlName = 'Choose file' as string | RegExp } = {},
+  { name = 'register.csv', controlName = 'Choose file' } = {},
 ): Promise<void> {
   const [chooser] = await Promise.all([
     phone.page.waitForEvent('filechooser'),

@@ -102,7 +102,7 @@ test('keeps the preview for another attempt when the import fails', async () => 
 test('ignores a dry run that a newer choice has replaced', async () => {
   const { handleUpload } = await renderImport();
   await pressControl('Choose file');
-  let resolveStaleRequest = (_response: TransferResponse) => {};
+  let resolveStaleRequest: (response: TransferResponse) => void;
   handleUpload.mockReturnValueOnce(new Promise(resolve => (resolveStaleRequest = resolve)));
   await pressControl('Tag: Name');
   await pressControl(/^Typ/, 'radio');

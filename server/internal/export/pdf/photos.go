@@ -18,9 +18,9 @@ type Photo struct {
 	Caption string
 }
 
-// WritePhotos writes photos uncropped, two landscape photos to a line.
+// WritePhotos writes photos uncropped, three landscape photos to a line.
 func (d *Document) WritePhotos(photos []Photo) {
-	d.writePhotoLines(photos, contentLeft, 48)
+	d.writePhotoLines(photos, contentLeft, 42)
 }
 
 func calculatePhotoLineHeight(photoHeight float64) float64 {
