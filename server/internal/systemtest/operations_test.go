@@ -78,26 +78,33 @@ type operation struct {
 // The WebSocket authenticates with its first message, which signals_test.go covers.
 const webSocketOperationID = "streamSignals"
 
-// runForEachOperation runs test for every operation, and fails for one without a case.
 func runForEachOperation(t *testing.T, test func(t *testing.T, operation operation)) {
+	t.Helper()
+	for _, operation := range listOperations(t) {
+		t.Run(operation.definition.OperationID, func(t *testing.T) { test(t, operation) })
+	}
+}
+
+// listOperations fails the test for an operation without a case.
+func listOperations(t testing.TB) []operation {
 	t.Helper()
 	specification, err := httpapi.LoadSpecification()
 	require.NoError(t, err)
 	cases := maps.Clone(accountCases)
 	maps.Copy(cases, recordCases)
 	maps.Copy(cases, catalogueAndSearchCases)
+	var operations []operation
 	for _, path := range slices.Sorted(maps.Keys(specification.Paths.Map())) {
 		for method, definition := range specification.Paths.Value(path).Operations() {
 			if definition.OperationID == webSocketOperationID {
 				continue
 			}
-			t.Run(definition.OperationID, func(t *testing.T) {
-				testCase, hasCase := cases[definition.OperationID]
-				require.True(t, hasCase, "%s %s has no operationCase", method, path)
-				test(t, operation{testCase, method, path, definition})
-			})
+			testCase, hasCase := cases[definition.OperationID]
+			require.True(t, hasCase, "%s %s has no operationCase", method, path)
+			operations = append(operations, operation{testCase, method, path, definition})
 		}
 	}
+	return operations
 }
 
 // prepareRequest returns the valid request, with the client that may send it.

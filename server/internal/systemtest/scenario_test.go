@@ -23,7 +23,7 @@ type scenario struct {
 	technician *apitest.Client
 }
 
-func createScenario(t *testing.T, server *apitest.Server) *scenario {
+func createScenario(t testing.TB, server *apitest.Server) *scenario {
 	t.Helper()
 	s := &scenario{Server: server, siteID: server.CreateSite(privateText, "Europe/London").ID}
 	s.supervisor = server.CreateSupervisor(s.siteID).WithTest(t)
