@@ -5,7 +5,7 @@ import { formatSiteDate } from '../domain/siteTime';
 import { useNow } from '../hooks/useClock';
 import { useOpenRecord } from '../hooks/useOpenRecord';
 import { useCachedRecord } from '../hooks/useRecords';
-import { useSiteTimezone } from '../hooks/useReferenceData';
+import { usePerson, useSiteTimezone } from '../hooks/useReferenceData';
 import { formatErrorCodeList, getHistoryAppearance, getHistoryTitle } from './historyPresentation';
 import { SyncStateIndicator } from './SyncStateIndicator';
 import { AppText } from './ui/AppText';
@@ -15,15 +15,18 @@ import { TurbineTag } from './ui/TurbineTag';
 
 interface Props {
   item: HistoryItem;
+  /** Shows who wrote the record in place of a report's solution. */
+  showsAuthor?: boolean;
 }
 
 /** A report, inspection or task in a list. Pressing it opens the record. */
-export function HistoryRow({ item }: Props) {
+export function HistoryRow({ item, showsAuthor = false }: Props) {
   const openRecord = useOpenRecord();
   const now = useNow();
   const timezone = useSiteTimezone(item.site_id);
   const turbine = useCachedRecord('turbine', item.turbine_id);
   const syncState = useCachedRecord(item.type, item.id)?.syncState;
+  const author = usePerson(item.user_id);
   const details = [
     item.reference_number,
     formatErrorCodeList(item.error_codes),
@@ -39,7 +42,12 @@ export function HistoryRow({ item }: Props) {
     >
       <Badge {...getHistoryAppearance(item)} />
       <SyncStateIndicator syncState={syncState} />
-      {item.type === 'report' && item.title !== '' && (
+      {showsAuthor && (
+        <AppText variant="secondary" color="text">
+          {author?.display_name}
+        </AppText>
+      )}
+      {!showsAuthor && item.type === 'report' && item.title !== '' && (
         <AppText variant="secondary" color="text" numberOfLines={2} style={styles.solution}>
           {item.summary}
         </AppText>

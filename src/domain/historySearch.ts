@@ -17,13 +17,11 @@ import {
   summarizeTask,
   type Unconfirmed,
 } from './historyItems';
+import { isAwaitingReview } from './review';
 import { addDays, parseSiteDateTime, toMilliseconds } from './siteTime';
 import { createTextScorer, splitSearchWords } from './textSearch';
 
-export type HistoryFilters = Omit<
-  SearchHistoryApiArg,
-  'taskId' | 'awaitingReview' | 'limit' | 'cursor'
->;
+export type HistoryFilters = Omit<SearchHistoryApiArg, 'taskId' | 'limit' | 'cursor'>;
 
 export interface HistoryCache {
   reports: readonly Unconfirmed<Report>[];
@@ -80,6 +78,7 @@ function getInspectionCandidate(
 function listCandidates(cache: HistoryCache, filters: HistoryFilters): Candidate[] {
   const isInScope = (record: { site_id: string; turbine_id?: string; status?: string }) =>
     record.status !== 'draft' &&
+    (!filters.awaitingReview || isAwaitingReview(record)) &&
     (!filters.siteId || record.site_id === filters.siteId) &&
     (!filters.turbineId || record.turbine_id === filters.turbineId);
   const dayLogEntries = filters.includeDayLogs ? cache.dayLogEntries.filter(isInScope) : [];

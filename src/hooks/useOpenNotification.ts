@@ -19,7 +19,7 @@ export function useOpenNotification(): (notification: NotificationContent) => vo
     } else if (task_id) {
       navigation.dispatch(StackActions.push('TaskDetail', { taskId: task_id }));
     } else if (notice_id) {
-      navigation.navigate('Notices');
+      navigation.dispatch(StackActions.push('NoticeDetail', { noticeId: notice_id }));
     } else {
       // A planned service has many tasks, which the first tab lists.
       navigation.navigate('Tabs', { screen: firstTab }, { pop: true });

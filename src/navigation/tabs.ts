@@ -5,6 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
 import type { ComponentType } from 'react';
 import type { Role } from '../api/generated';
 import { AssistantTabScreen } from '../screens/assistant/AssistantTabScreen';
@@ -12,6 +13,7 @@ import { DayLogTabScreen } from '../screens/dayLog/DayLogTabScreen';
 import { DispatchBoardScreen } from '../screens/dispatch/DispatchBoardScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { TeamTabScreen } from '../screens/team/TeamTabScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabRoutes } from './routes';
 
@@ -40,6 +42,7 @@ const TABS: TabDefinition[] = [
     component: DispatchBoardScreen,
     role: 'supervisor',
   },
+  { name: 'TeamTab', label: 'Team', icon: Users, component: TeamTabScreen, role: 'supervisor' },
   { name: 'HistoryTab', label: 'History', icon: History, component: HistoryScreen },
   { name: 'AssistantTab', label: 'Assistant', icon: Sparkles, component: AssistantTabScreen },
   { name: 'MoreTab', label: 'More', icon: LayoutGrid, component: MoreScreen },

@@ -1,15 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { describeError } from '../../api/errorMessages';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useIsOnline, useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { LocalTask } from '../../redux/records/types';
 import { spacing } from '../../theme/metrics';
-import { ErrorState } from '../ui/ErrorState';
+import { InitialLoadState } from '../InitialLoadState';
 import { ListPage } from '../ui/ListPage';
-import { ListSkeleton } from '../ui/ListSkeleton';
-import { OfflineState } from '../ui/OfflineState';
 import type { PageSlots } from '../ui/Page';
 import { SectionHeading } from '../ui/SectionHeading';
 import { TaskRow } from './TaskRow';
@@ -40,8 +37,7 @@ export function TaskListPage({
   showsSites,
   ...slots
 }: Props) {
-  const { isInitialLoad, lastError } = useSyncStatus();
-  const isOnline = useIsOnline();
+  const { isInitialLoad } = useSyncStatus();
   const { refresh } = useRefresh();
   const items = useMemo(
     () =>
@@ -50,25 +46,6 @@ export function TaskListPage({
       ),
     [sections],
   );
-
-  function renderPlaceholder() {
-    if (!isInitialLoad) {
-      return emptyState;
-    }
-    if (!isOnline) {
-      return <OfflineState message="Tasks will download as soon as you have signal." />;
-    }
-    if (lastError) {
-      return (
-        <ErrorState
-          title="Tasks didn’t load"
-          message={describeError(lastError)}
-          onRetry={refresh}
-        />
-      );
-    }
-    return <ListSkeleton />;
-  }
 
   return (
     <ListPage
@@ -85,7 +62,7 @@ export function TaskListPage({
       }
       ListHeaderComponent={summary}
       ListHeaderComponentStyle={styles.summary}
-      ListEmptyComponent={renderPlaceholder()}
+      ListEmptyComponent={isInitialLoad ? <InitialLoadState subject="Tasks" /> : emptyState}
       onRefresh={refresh}
     />
   );

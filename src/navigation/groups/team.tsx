@@ -1,3 +1,8 @@
+import { TeamScreen } from '../../screens/team/TeamScreen';
 import { RootStack } from '../RootStack';
 
-export const teamScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const teamScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Team" component={TeamScreen} />
+  </RootStack.Group>
+);

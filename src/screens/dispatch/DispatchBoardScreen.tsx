@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PinnedNotices } from '../../components/notices/PinnedNotices';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SessionExpiryWarning } from '../../components/SessionExpiryWarning';
@@ -75,6 +76,7 @@ export function DispatchBoardScreen() {
       }
       summary={
         <>
+          <PinnedNotices />
           <SessionExpiryWarning />
           <OfflineBanner />
           {!isSearching && (

@@ -1,12 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Hash from 'lucide-react-native/icons/hash';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserCog from 'lucide-react-native/icons/user-cog';
+import Users from 'lucide-react-native/icons/users';
 import Wind from 'lucide-react-native/icons/wind';
 import type { Role } from '../../api/generated';
 import type { RootRoutes } from '../../navigation/routes';
@@ -31,6 +35,33 @@ interface DestinationSection {
 }
 
 const WORK_DESTINATIONS: Destination[] = [
+  {
+    route: 'Team',
+    title: 'Team',
+    subtitle: 'Who is on which turbine',
+    icon: Users,
+    role: 'technician',
+  },
+  {
+    route: 'Notices',
+    title: 'Site notices',
+    subtitle: 'Updates and weather holds',
+    icon: Megaphone,
+  },
+  {
+    route: 'ReviewQueue',
+    title: 'Review',
+    subtitle: 'Submitted reports and inspections',
+    icon: BadgeCheck,
+    role: 'supervisor',
+  },
+  {
+    route: 'ServicePlans',
+    title: 'Planning',
+    subtitle: 'Services for many turbines',
+    icon: CalendarClock,
+    role: 'supervisor',
+  },
   {
     route: 'DayLog',
     title: 'Day log',

@@ -4,11 +4,14 @@ import { AttachmentGallery } from '../../components/attachments/AttachmentGaller
 import { SharePdfButton } from '../../components/exports/SharePdfButton';
 import { RecordPlaceholderPage } from '../../components/RecordPlaceholderPage';
 import { RecordSyncNotice } from '../../components/RecordSyncNotice';
+import { ReportReviewBar } from '../../components/review/ReportReviewBar';
+import { ReviewedBanner } from '../../components/review/ReviewedBanner';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { BarHeader } from '../../components/ui/BarHeader';
 import { Button } from '../../components/ui/Button';
 import { ScrollPage } from '../../components/ui/ScrollPage';
 import { MAX_REPORT_REVISION } from '../../domain/reportValidation';
+import { canReview } from '../../domain/review';
 import { useRecord } from '../../hooks/useRecord';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -46,6 +49,19 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
     }
   }
 
+  const renderFooter = () => {
+    if (canReview(report, user)) {
+      return <ReportReviewBar report={report} onAmend={isEditable ? openEditor : undefined} />;
+    }
+    return (
+      isEditable && (
+        <ActionBar>
+          <Button icon={PencilLine} label={EDITOR_LABELS[mode].title} onPress={openEditor} />
+        </ActionBar>
+      )
+    );
+  };
+
   return (
     <ScrollPage
       header={
@@ -53,17 +69,12 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
           <SharePdfButton type="report" record={report} />
         </BarHeader>
       }
-      footer={
-        isEditable && (
-          <ActionBar>
-            <Button icon={PencilLine} label={EDITOR_LABELS[mode].title} onPress={openEditor} />
-          </ActionBar>
-        )
-      }
+      footer={renderFooter()}
       onRefresh={refresh}
     >
       <RecordSyncNotice recordId={reportId} />
       <ReportBadges report={report} />
+      <ReviewedBanner record={report} />
       <RequestedChangesBanner review={report.review} />
       <ReportContentView content={report} siteId={report.site_id} authorId={report.author_id} />
       <AttachmentGallery title="Attachments" owner={getAttachmentOwner(reportId)} />

@@ -1,3 +1,3 @@
 export type ReviewRoutes = {
-  ReviewQueue: undefined;
+  ReviewQueue: { siteId?: string } | undefined;
 };

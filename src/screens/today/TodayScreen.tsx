@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { PinnedNotices } from '../../components/notices/PinnedNotices';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SessionExpiryWarning } from '../../components/SessionExpiryWarning';
@@ -46,6 +47,7 @@ export function TodayScreen() {
       }
       summary={
         <>
+          <PinnedNotices />
           <SessionExpiryWarning />
           <OfflineBanner />
           {activeTask ? <ActiveTaskHero task={activeTask} /> : <WorkloadHero tasks={openTasks} />}

@@ -22,6 +22,7 @@ import {
   planTaskTransition,
   planTaskUpdate,
 } from './taskPlans';
+import { planHoldAcknowledgement, planHoldConclusion } from './weatherHoldPlans';
 
 export type Plan = (context: PlanContext) => OutboxChange;
 export type FieldCommands = ReturnType<typeof createFieldCommands>;
@@ -51,6 +52,8 @@ export function createFieldCommands(executePlan: (plan: Plan) => Promise<void>) 
     setTurbineStatus: createCommand(planTurbineStatus),
     createNotice: createCommand(planNoticeCreation),
     acknowledgeNotice: createCommand(planNoticeAcknowledgement),
+    acknowledgeHold: createCommand(planHoldAcknowledgement),
+    concludeHold: createCommand(planHoldConclusion),
     clearNotice: createCommand(planNoticeClearance),
     markNotificationRead: createCommand(planNotificationRead),
     retryItem: createCommand(planRetry),

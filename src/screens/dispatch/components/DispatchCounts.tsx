@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { ReviewCountButton } from '../../../components/review/ReviewCountButton';
 import { Card } from '../../../components/ui/Card';
 import { CountButton } from '../../../components/ui/CountButton';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
@@ -24,7 +25,7 @@ const COUNT_DEFINITIONS: CountDefinition[] = [
   { label: 'Overdue', color: 'danger', statuses: [], due: 'overdue' },
 ];
 
-/** Each count toggles the filter that lists exactly the tasks it counts. */
+/** Each task count toggles the filter that lists exactly the tasks it counts. */
 export function DispatchCounts({ filters, countTasks, onChange }: Props) {
   const { isInitialLoad } = useSyncStatus();
   if (isInitialLoad) {
@@ -48,6 +49,7 @@ export function DispatchCounts({ filters, countTasks, onChange }: Props) {
           />
         );
       })}
+      <ReviewCountButton siteId={filters.siteId} />
     </Card>
   );
 }

@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
 import { SharePdfButton } from '../../../components/exports/SharePdfButton';
+import { InspectionReviewBar } from '../../../components/review/InspectionReviewBar';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { BarHeader } from '../../../components/ui/BarHeader';
 import { Button } from '../../../components/ui/Button';
 import { ListPage } from '../../../components/ui/ListPage';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
+import { canReview } from '../../../domain/review';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCurrentUser } from '../../../hooks/useSession';
 import type { InspectionProps } from '../components/InspectionLoader';
 import { useCanEditInspection } from '../useCanEditInspection';
 import { listDetailRows, type DetailRow } from './detailRows';
@@ -18,6 +21,7 @@ import { useFollowUpTasks } from './useFollowUpTasks';
 /** The read-only view of an inspection. */
 export function InspectionDetail({ inspection, template }: InspectionProps) {
   const navigation = useAppNavigation();
+  const user = useCurrentUser();
   const canEdit = useCanEditInspection(inspection);
   const followUpTasks = useFollowUpTasks(inspection);
   const rows = useMemo(
@@ -45,6 +49,22 @@ export function InspectionDetail({ inspection, template }: InspectionProps) {
     );
   }
 
+  function renderFooter() {
+    if (canReview(inspection, user) && !inspection.review) {
+      return <InspectionReviewBar inspection={inspection} />;
+    }
+    return (
+      canEdit && (
+        <ActionBar>
+          <Button
+            label="Continue checklist"
+            onPress={() => navigation.replace('InspectionRun', { inspectionId: inspection.id })}
+          />
+        </ActionBar>
+      )
+    );
+  }
+
   return (
     <ListPage
       header={
@@ -52,16 +72,7 @@ export function InspectionDetail({ inspection, template }: InspectionProps) {
           <SharePdfButton type="inspection" record={inspection} />
         </BarHeader>
       }
-      footer={
-        canEdit && (
-          <ActionBar>
-            <Button
-              label="Continue checklist"
-              onPress={() => navigation.replace('InspectionRun', { inspectionId: inspection.id })}
-            />
-          </ActionBar>
-        )
-      }
+      footer={renderFooter()}
       data={rows}
       keyExtractor={(row, index) =>
         'item' in row ? `item:${row.item.key}` : `${row.kind}:${index}`

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RecordSyncNotice } from '../../../components/RecordSyncNotice';
+import { ReviewedBanner } from '../../../components/review/ReviewedBanner';
 import { TurbineRow } from '../../../components/TurbineRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
@@ -25,6 +26,7 @@ export function InspectionSummary({ inspection, template }: InspectionProps) {
       <AppText role="heading" variant="heading">
         {template.name}
       </AppText>
+      <ReviewedBanner record={inspection} />
       <TurbineRow turbineId={inspection.turbine_id} />
       <Card>
         <ResultCounts counts={counts} itemCount={countChecklistItems(template.sections)} />

@@ -1,0 +1,36 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+
+import type { Id } from '../../../api/generated';
+import { useNewNoticeActions } from '../../../components/notices/useNewNoticeActions';
+import type { MenuAction } from '../../../components/ui/ActionMenu';
+import { AddMenuButton } from '../../../components/ui/AddMenuButton';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+
+interface Props {
+  /** The site that the screen shows, which prefills a plan and a notice. */
+  siteId?: Id;
+}
+
+export function SupervisorAddButton({ siteId }: Props) {
+  const navigation = useAppNavigation();
+  const noticeActions = useNewNoticeActions(siteId);
+
+  const actions: MenuAction[] = [
+    {
+      label: 'New task',
+      description: 'One job on one turbine',
+      icon: ListPlus,
+      onPress: () => navigation.navigate('TaskEditor'),
+    },
+    {
+      label: 'Plan a service',
+      description: 'Many turbines, or repeating',
+      icon: CalendarClock,
+      tone: 'success',
+      onPress: () => navigation.navigate('ServicePlanEditor', { siteId }),
+    },
+    ...noticeActions,
+  ];
+  return <AddMenuButton title="Start something new" actions={actions} />;
+}
