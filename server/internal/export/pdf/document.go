@@ -11,8 +11,7 @@ import (
 	"golang.org/x/image/font/sfnt"
 )
 
-const missingGlyphNote = "Characters that this document’s font lacks are shown in square brackets, " +
-	"by name or Unicode number. The record in Uptower has the original text."
+const missingGlyphNote = "Characters that this document’s font lacks are shown in square brackets, by name or Unicode number."
 
 // Metadata is what a document repeats on its pages and reports to a viewer.
 type Metadata struct {
@@ -54,10 +53,6 @@ func NewDocument(metadata Metadata) (*Document, error) {
 
 // Encode adds the headers, footers and page numbers, and returns the file.
 func (d *Document) Encode() ([]byte, error) {
-	if d.hasMissingGlyphs {
-		d.cursorY += 6
-		d.writeText(d.wrapText(missingGlyphNote, captionStyle, contentWidth), contentLeft)
-	}
 	pageCount := d.canvas.PageCount()
 	for pageNumber := 1; pageNumber <= pageCount; pageNumber++ {
 		d.canvas.SetPage(pageNumber)
@@ -79,6 +74,9 @@ func (d *Document) drawMargins(pageNumber, pageCount int) {
 	d.drawText(d.truncateText(d.metadata.Footer, captionStyle, contentWidth-pageLabelWidth), contentLeft, footerTop, alignLeft)
 	pageLabel := d.wrapText(fmt.Sprintf("Page %d of %d", pageNumber, pageCount), labelStyle, pageLabelWidth)
 	d.drawText(pageLabel, contentRight, footerTop, alignRight)
+	if d.hasMissingGlyphs {
+		d.drawText(d.wrapText(missingGlyphNote, captionStyle, contentWidth), contentLeft, footerTop+pageLabel.getHeight(), alignLeft)
+	}
 }
 
 // reserveHeight starts a page unless the pending headings and height fit, then draws the headings.
