@@ -3,14 +3,24 @@ package apitest
 import (
 	"crypto/rand"
 	"fmt"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/pquerna/otp/totp"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"uptower/api"
 	"uptower/internal/fixture"
+)
+
+// Test users share one password, because even the cheapest hash is slow under the race detector.
+var (
+	userPassword     = rand.Text()
+	hashUserPassword = sync.OnceValues(func() ([]byte, error) {
+		return bcrypt.GenerateFromPassword([]byte(userPassword), bcrypt.MinCost)
+	})
 )
 
 // CreateSite inserts a site.
@@ -79,9 +89,11 @@ func (s *Server) createUser(role api.Role, siteIDs []uuid.UUID) *Client {
 		DisplayName: fmt.Sprintf("Test %s %.8s", role, userID),
 		Role:        role,
 		SiteIDs:     siteIDs,
-		Password:    rand.Text(),
+		Password:    userPassword,
 		TOTPSecret:  rand.Text(),
 	}
-	require.NoError(s.t, fixture.CreateUser(s.t.Context(), s.Pool, s.keys, user))
+	passwordHash, err := hashUserPassword()
+	require.NoError(s.t, err)
+	require.NoError(s.t, fixture.InsertUser(s.t.Context(), s.Pool, s.keys, user, passwordHash))
 	return s.SignIn(user)
 }

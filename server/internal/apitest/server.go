@@ -38,10 +38,10 @@ type Server struct {
 	httpClient *http.Client
 }
 
-// NewServer starts a server on a new database. Each configure function may change its options.
+// NewServer starts a server on an empty database. Each configure function may change its options.
 func NewServer(t testing.TB, configure ...func(*application.Options)) *Server {
 	t.Helper()
-	return StartServer(t, databasetest.CreateDatabase(t), NewClock(), configure...)
+	return StartServer(t, databasetest.LeaseDatabase(t), NewClock(), configure...)
 }
 
 // StartReplica starts another server with the same database and clock.

@@ -1,4 +1,4 @@
-// Package databasetest gives each test its own PostgreSQL database, and drops it afterwards.
+// Package databasetest gives each test a PostgreSQL database that no other running test uses.
 package databasetest
 
 import (
@@ -22,10 +22,10 @@ import (
 // Parallel tests share PostgreSQL's default limit of 100 connections.
 const poolSize = "4"
 
-// NewPool returns a pool on a new, migrated database.
+// NewPool returns a pool on a migrated database without rows.
 func NewPool(t testing.TB) *pgxpool.Pool {
 	t.Helper()
-	return OpenPool(t, CreateDatabase(t))
+	return OpenPool(t, LeaseDatabase(t))
 }
 
 // OpenPool returns a pool that is closed when the test ends.
@@ -37,7 +37,8 @@ func OpenPool(t testing.TB, databaseURL string) *pgxpool.Pool {
 	return pool
 }
 
-// CreateDatabase returns the URL of a new, migrated database.
+// CreateDatabase returns the URL of a new, migrated database, for a test that changes the schema.
+// The database is dropped when the test ends.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	return cloneDatabase(t, ensureTemplate(t))
@@ -54,7 +55,11 @@ func cloneDatabase(t testing.TB, templateName string) string {
 	databaseName := generateDatabaseName()
 	executeOnServer(t, "CREATE DATABASE "+databaseName+" ENCODING 'UTF8' TEMPLATE "+templateName)
 	t.Cleanup(func() { executeOnServer(t, "DROP DATABASE "+databaseName+" WITH (FORCE)") })
+	return buildDatabaseURL(t, databaseName)
+}
 
+func buildDatabaseURL(t testing.TB, databaseName string) string {
+	t.Helper()
 	databaseURL, err := devdatabase.BuildURL(databaseName)
 	require.NoError(t, err)
 	query := databaseURL.Query()
