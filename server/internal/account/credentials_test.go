@@ -62,6 +62,25 @@ func TestPasswordResetCodeIsRefusedAfterATOTPReset(t *testing.T) {
 	site.issueAccessCode(site.technician).RequireFieldError("id", "sign_in_required")
 }
 
+func TestTOTPResetIsRefusedAfterAPasswordResetByMail(t *testing.T) {
+	site := createTestSite(t)
+	site.technician.RequestPasswordReset()
+	site.RunJobs()
+	site.NewClient("").RedeemAccessCode(site.mailRecorder.ListAccessCodes()[0], newPassword)
+
+	site.resetTOTP(site.technician).RequireFieldError("id", "sign_in_required")
+}
+
+func TestPasswordResetByMailSendsNoCodeAfterATOTPReset(t *testing.T) {
+	site := createTestSite(t)
+	site.resetTOTP(site.technician).RequireStatus(http.StatusOK)
+
+	site.technician.RequestPasswordReset()
+	site.RunJobs()
+
+	require.Empty(t, site.mailRecorder.ListAccessCodes())
+}
+
 func TestFullSignInRevokesTheCodeAndAllowsTheOtherReset(t *testing.T) {
 	site := createTestSite(t)
 	accessCode := apitest.Decode[api.AccessCode](site.issueAccessCode(site.technician), http.StatusOK)

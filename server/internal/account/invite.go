@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -52,4 +53,26 @@ func createInvitation(ctx context.Context, tx pgx.Tx, mailQueue *mail.Queue, inp
 		return api.AccessCode{}, err
 	}
 	return identity.IssueAccessCode(ctx, tx, mailQueue, user, now)
+}
+
+// revokeUnauthorizedInvitations deletes the codes of each unenrolled account that their issuer may
+// no longer administer. The issuer has seen the code, and could use it to sign in as that account.
+func revokeUnauthorizedInvitations(ctx context.Context, tx pgx.Tx) error {
+	_, err := tx.Exec(ctx, `
+		DELETE FROM access_codes USING users AS invitee, users AS issuer
+		WHERE invitee.id = access_codes.user_id AND NOT invitee.mfa_enrolled
+			AND issuer.id = (
+				SELECT by_user FROM account_events
+				WHERE user_id = invitee.id AND kind IN ('invited', 'access_code_issued', 'recovered')
+				ORDER BY sequence_number DESC LIMIT 1
+			)
+			AND (NOT issuer.active OR issuer.role <> 'supervisor' OR EXISTS (
+				SELECT site_id FROM user_sites WHERE user_id = invitee.id
+				EXCEPT
+				SELECT site_id FROM user_sites WHERE user_id = issuer.id
+			))`)
+	if err != nil {
+		return fmt.Errorf("revoke unauthorized invitations: %w", err)
+	}
+	return nil
 }

@@ -79,6 +79,9 @@ func propagateUpdate(ctx context.Context, tx pgx.Tx, previous, current api.User)
 			return err
 		}
 	}
+	if err := revokeUnauthorizedInvitations(ctx, tx); err != nil {
+		return err
+	}
 	if err := changetracking.SignalReferenceChanged(ctx, tx, slices.Concat(previous.SiteIds, current.SiteIds)...); err != nil {
 		return err
 	}

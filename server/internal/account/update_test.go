@@ -133,3 +133,39 @@ func TestEventsNameWhoChangedAnAccountNewestFirst(t *testing.T) {
 	require.Equal(t, api.AccountEventKindRoleChanged, secondPage.Items[0].Kind)
 	require.Nil(t, secondPage.NextCursor)
 }
+
+func TestDeactivatingASupervisorRevokesTheirPendingInvitations(t *testing.T) {
+	site := createTestSite(t)
+	invitation := site.inviteUser(site.buildInvitation())
+
+	updateUser(site.CreateSupervisor(site.siteID), site.supervisor, deactivateUser).RequireStatus(http.StatusOK)
+
+	site.requireCodeRefused(invitation.Code)
+}
+
+func TestGrantingASiteThatTheInviterLacksRevokesTheInvitation(t *testing.T) {
+	site := createTestSite(t)
+	input := site.buildInvitation()
+	invitation := site.inviteUser(input)
+	regionalSupervisor := site.CreateSupervisor(site.siteID, site.CreateSite("Coyote Bluff", "America/Chicago").ID)
+
+	grantOwnSites(regionalSupervisor, input)
+
+	site.requireCodeRefused(invitation.Code)
+}
+
+func TestGrantingASiteThatTheInviterHasKeepsTheInvitation(t *testing.T) {
+	site := createTestSite(t)
+	site.supervisor = site.CreateSupervisor(site.siteID, site.CreateSite("Coyote Bluff", "America/Chicago").ID)
+	input := site.buildInvitation()
+	invitation := site.inviteUser(input)
+
+	grantOwnSites(site.supervisor, input)
+
+	require.NotEmpty(t, site.NewClient("").RedeemAccessCode(invitation.Code, newPassword).Token)
+}
+
+func grantOwnSites(supervisor *apitest.Client, invitee api.UserCreate) {
+	input := api.UserUpdate{Email: invitee.Email, DisplayName: invitee.DisplayName, Role: invitee.Role, SiteIds: supervisor.SiteIDs, Active: true}
+	supervisor.Put(buildUserPath(invitee.ID), input).RequireStatus(http.StatusOK)
+}

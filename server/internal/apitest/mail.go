@@ -2,12 +2,15 @@ package apitest
 
 import (
 	"context"
+	"regexp"
 	"slices"
 	"sync"
 
 	"uptower/internal/application"
 	"uptower/internal/mail"
 )
+
+var accessCodePattern = regexp.MustCompile(`[A-Z2-7]{4}(-[A-Z2-7]{4}){3}`)
 
 // MailRecorder is a mail.Sender that keeps its messages. Server.RunJobs delivers to it.
 type MailRecorder struct {
@@ -33,4 +36,13 @@ func (r *MailRecorder) ListMessages() []mail.Message {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	return slices.Clone(r.messages)
+}
+
+// ListAccessCodes returns the invitation and password reset codes in the delivered messages.
+func (r *MailRecorder) ListAccessCodes() []string {
+	var codes []string
+	for _, message := range r.ListMessages() {
+		codes = append(codes, accessCodePattern.FindAllString(message.Body, -1)...)
+	}
+	return codes
 }

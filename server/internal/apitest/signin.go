@@ -19,6 +19,12 @@ func (c *Client) PassPasswordStep() *Client {
 	return c.WithToken(Decode[api.PasswordGrant](c.LogIn(c.Password), http.StatusOK).Token)
 }
 
+// RequestPasswordReset asks for a password reset mail to the user's email.
+func (c *Client) RequestPasswordReset() api.PasswordResetReceipt {
+	c.t.Helper()
+	return Decode[api.PasswordResetReceipt](c.Post("/auth/password-reset", api.PasswordResetInput{Email: c.Email}), http.StatusOK)
+}
+
 // RedeemAccessCode returns a copy that has the new password and a pre-2FA token.
 func (c *Client) RedeemAccessCode(code, newPassword string) *Client {
 	c.t.Helper()

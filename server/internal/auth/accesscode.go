@@ -33,8 +33,11 @@ func (s *Service) RequestPasswordReset(ctx context.Context, input api.PasswordRe
 		return receipt, err
 	}
 	return receipt, pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		if _, err := tx.Exec(ctx, `SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE`, user.ID); err != nil {
-			return fmt.Errorf("lock user %s: %w", user.ID, err)
+		// After a 2FA reset, the mailbox alone would give both factors.
+		isTOTPReset, err := database.QueryOne(ctx, tx, pgx.RowTo[bool],
+			`SELECT reset_factor IS NOT DISTINCT FROM 'totp' FROM users WHERE id = $1 FOR NO KEY UPDATE`, user.ID)
+		if err != nil || isTOTPReset {
+			return err
 		}
 		codeCount, err := database.QueryOne(ctx, tx, pgx.RowTo[int],
 			`SELECT count(*) FROM access_codes WHERE user_id = $1 AND expires_at > $2`, user.ID, s.Now())
@@ -60,6 +63,10 @@ func (s *Service) RedeemAccessCode(ctx context.Context, input api.AccessCodeInpu
 		}
 		if err := s.storePassword(ctx, tx, account, passwordHash, uuid.Nil); err != nil {
 			return account, err
+		}
+		// A mailed code also counts as a reset, because a supervisor chose the account's email.
+		if _, err := tx.Exec(ctx, `UPDATE users SET reset_factor = 'password' WHERE id = $1 AND mfa_enrolled`, account.ID); err != nil {
+			return account, fmt.Errorf("record password reset of user %s: %w", account.ID, err)
 		}
 		return getCredentials(ctx, tx, account.ID)
 	})

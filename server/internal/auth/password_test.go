@@ -2,7 +2,6 @@ package auth_test
 
 import (
 	"net/http"
-	"regexp"
 	"strings"
 	"testing"
 	"time"
@@ -15,16 +14,14 @@ import (
 
 const newPassword = "a different password"
 
-var accessCodePattern = regexp.MustCompile(`([A-Z2-7]{4}-){3}[A-Z2-7]{4}`)
-
 func startServerWithResetCode(t *testing.T) (server *apitest.Server, technician *apitest.Client, code string) {
 	t.Helper()
 	var recorder apitest.MailRecorder
 	server, technician = startServerWithTechnician(t, recorder.Configure)
-	technician.Post("/auth/password-reset", api.PasswordResetInput{Email: technician.Email}).RequireStatus(http.StatusOK)
+	technician.RequestPasswordReset()
 	server.RunJobs()
 	require.Len(t, recorder.ListMessages(), 1)
-	return server, technician, accessCodePattern.FindString(recorder.ListMessages()[0].Body)
+	return server, technician, recorder.ListAccessCodes()[0]
 }
 
 func changePassword(client *apitest.Client, currentPassword, newPassword string) *apitest.Response {

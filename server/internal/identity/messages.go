@@ -28,7 +28,7 @@ const lockText = `Your Uptower account is locked for %.0f minutes after too many
 
 If this was not you, change your password and tell your supervisor.`
 
-const totpResetText = `Two-factor authentication was reset for your Uptower account, and you were signed out on every phone. You will set it up again at your next sign-in.
+const totpResetText = `Two-factor authentication was reset for your Uptower account, and you were signed out on every phone. You will set it up again at your next sign-in. Until then, your password cannot be reset by email.
 
 If you did not expect this, tell your supervisor now.`
 
