@@ -15,11 +15,10 @@ import (
 	"uptower/internal/changetracking"
 	"uptower/internal/database"
 	"uptower/internal/fieldrecord"
+	"uptower/internal/handover"
 	"uptower/internal/mediastore"
 	"uptower/internal/problem"
 )
-
-const maximumCountPerOwner = 20
 
 // Upload is a completely received file.
 type Upload struct {
@@ -85,7 +84,7 @@ func insertAttachment(ctx context.Context, tx *changetracking.Transaction, calle
 			return existing, nil
 		}
 	}
-	if len(existingAttachments) >= maximumCountPerOwner {
+	if len(existingAttachments) >= fieldrecord.MaximumAttachmentCount {
 		return api.Attachment{}, problem.Invalid("file", "too_many")
 	}
 
@@ -96,6 +95,9 @@ func insertAttachment(ctx context.Context, tx *changetracking.Transaction, calle
 		attachment.ID, attachment.OwnerType, attachment.OwnerID, attachment.Kind, attachment.FileName,
 		attachment.ObjectKey, attachment.Mime, attachment.SizeBytes, attachment.Sha256)
 	tx.Renumber(owner.Type, owner.ID)
+	if owner.Type == api.RecordTypeInspection {
+		return attachment, handover.ForwardAttachment(ctx, tx, owner.ID, attachment.ID)
+	}
 	return attachment, nil
 }
 

@@ -7,6 +7,9 @@ import (
 	"uptower/internal/problem"
 )
 
+// MaximumAttachmentCount applies to each report, inspection item and day log entry.
+const MaximumAttachmentCount = 20
+
 // IsBlank reports whether text has only white space.
 func IsBlank(text string) bool {
 	return strings.TrimSpace(text) == ""

@@ -24,6 +24,12 @@ func (s *Site) CreateTask(changes ...func(*api.TaskCreate)) api.Task {
 	return apitest.Decode[api.Task](s.Supervisor.Post("/tasks", s.BuildTask(changes...)), http.StatusCreated)
 }
 
+// CreateStartedTask creates a task that Technician has in progress.
+func (s *Site) CreateStartedTask() api.Task {
+	s.t.Helper()
+	return TransitionTask(s.Technician, s.CreateTask(), api.TaskStatusAccepted, api.TaskStatusInProgress)
+}
+
 // AssignTask assigns task as Supervisor, at the task's version.
 func (s *Site) AssignTask(task api.Task, assignment api.TaskAssignment) api.Task {
 	s.t.Helper()

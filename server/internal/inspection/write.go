@@ -9,6 +9,7 @@ import (
 	"uptower/api"
 	"uptower/internal/access"
 	"uptower/internal/changetracking"
+	"uptower/internal/handover"
 	"uptower/internal/problem"
 )
 
@@ -100,14 +101,16 @@ func saveResults(
 	}
 	storeResults(tx, id, caller.UserID, results)
 	inspection, err := Get(ctx, tx, caller, id)
-	if err != nil || inspection.Status == api.SubmissionStatusDraft {
-		return inspection, err
-	}
-	if err := checklist.validateSubmission(inspection.Results); err != nil {
+	if err != nil {
 		return api.Inspection{}, err
 	}
-	storeLatestReadings(tx, inspection, checklist)
-	return inspection, nil
+	if inspection.Status == api.SubmissionStatusSubmitted {
+		if err := checklist.validateSubmission(inspection.Results); err != nil {
+			return api.Inspection{}, err
+		}
+		storeLatestReadings(tx, inspection, checklist)
+	}
+	return inspection, handover.ForwardAnswers(ctx, tx, inspection)
 }
 
 func lockInspection(ctx context.Context, tx *changetracking.Transaction, caller access.Caller, id uuid.UUID) (api.Inspection, error) {

@@ -40,7 +40,7 @@ func TestCancellationNotifiesTheAssignee(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
 
-	fieldtest.TransitionTask(site.Supervisor, startTask(site), api.TaskStatusCancelled)
+	fieldtest.TransitionTask(site.Supervisor, site.CreateStartedTask(), api.TaskStatusCancelled)
 
 	require.Equal(t, kinds{api.NotificationKindTaskAssigned, api.NotificationKindTaskCancelled}, site.ListNotificationKinds(site.Technician))
 }

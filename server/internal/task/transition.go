@@ -12,6 +12,7 @@ import (
 	"uptower/internal/changetracking"
 	"uptower/internal/dispatch"
 	"uptower/internal/fieldrecord"
+	"uptower/internal/handover"
 	"uptower/internal/problem"
 )
 
@@ -45,7 +46,7 @@ func Transition(ctx context.Context, tx *changetracking.Transaction, caller acce
 
 	switch task.Status {
 	case api.TaskStatusAccepted:
-		return task, handOverOnAcceptance(ctx, tx, task, now)
+		return task, handover.CopyDraftOnAcceptance(ctx, tx, task, now)
 	case api.TaskStatusDeclined:
 		return task, notifyDeclined(ctx, tx, caller, task, now)
 	case api.TaskStatusCancelled:

@@ -80,7 +80,7 @@ func TestDeclineAndCancellationRequireAndKeepAReason(t *testing.T) {
 func TestCompletionIgnoresDraftsAndRecordsOfOtherTurbinesOrTasks(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
-	task, otherTurbine := startTask(site), site.CreateTurbine("T-02")
+	task, otherTurbine := site.CreateStartedTask(), site.CreateTurbine("T-02")
 	site.CreateReport()
 	site.CreateReport(func(input *api.ReportCreate) { input.TaskID, input.Status = &task.ID, api.SubmissionStatusDraft })
 	site.CreateReport(func(input *api.ReportCreate) { input.TaskID, input.TurbineID = &task.ID, otherTurbine.ID })
@@ -94,7 +94,7 @@ func TestCompletionIgnoresDraftsAndRecordsOfOtherTurbinesOrTasks(t *testing.T) {
 func TestSubmittedInspectionAllowsCompletion(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
-	task := startTask(site)
+	task := site.CreateStartedTask()
 	site.CreateInspection(site.CreateTemplate(), func(input *api.InspectionCreate) { input.TaskID = &task.ID })
 
 	completed := fieldtest.TransitionTask(site.Technician, task, api.TaskStatusCompleted)
@@ -120,7 +120,7 @@ func TestOfflineTransitionKeepsDeviceTimeAndTimeOfReceipt(t *testing.T) {
 func TestTransitionOfAReassignedTaskIsAConflict(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
-	task := startTask(site)
+	task := site.CreateStartedTask()
 	site.AssignTask(task, api.TaskAssignment{AssigneeID: &site.Colleague.ID})
 
 	fieldtest.RequestTransition(site.Technician, task, api.TaskStatusCompleted).RequireProblem(http.StatusConflict, "stale_version")
@@ -139,10 +139,6 @@ func TestOneOfTheCrewMembersWhoAcceptTogetherBecomesTheAssignee(t *testing.T) {
 	require.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 2}, fieldtest.CountStatuses(responses))
 	acceptedIndex := slices.IndexFunc(responses, func(response *apitest.Response) bool { return response.Status == http.StatusOK })
 	require.Equal(t, &members[acceptedIndex].ID, reloadTask(site, task).AssigneeID)
-}
-
-func startTask(site *fieldtest.Site) api.Task {
-	return fieldtest.TransitionTask(site.Technician, site.CreateTask(), api.TaskStatusAccepted, api.TaskStatusInProgress)
 }
 
 func reloadTask(site *fieldtest.Site, task api.Task) api.Task {

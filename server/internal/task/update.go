@@ -13,6 +13,7 @@ import (
 	"uptower/internal/changetracking"
 	"uptower/internal/dispatch"
 	"uptower/internal/fieldrecord"
+	"uptower/internal/handover"
 	"uptower/internal/problem"
 )
 
@@ -84,7 +85,7 @@ func Assign(ctx context.Context, tx *changetracking.Transaction, caller access.C
 	if err != nil {
 		return api.Task{}, err
 	}
-	if err := handOverInspection(ctx, tx, task, now); err != nil {
+	if err := handover.CopyDraft(ctx, tx, task, now); err != nil {
 		return api.Task{}, err
 	}
 	if err := notifyAssigned(ctx, tx, caller, task, now); err != nil {

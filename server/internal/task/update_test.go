@@ -90,7 +90,7 @@ func TestAssignmentToNobodyReturnsATaskToNew(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
 
-	task := site.AssignTask(startTask(site), api.TaskAssignment{})
+	task := site.AssignTask(site.CreateStartedTask(), api.TaskAssignment{})
 
 	require.Equal(t, api.TaskStatusNew, task.Status)
 	require.Nil(t, task.AssigneeID)

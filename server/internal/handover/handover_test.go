@@ -1,4 +1,4 @@
-package task_test
+package handover_test
 
 import (
 	"net/http"
@@ -14,7 +14,7 @@ import (
 func TestReassignmentCopiesDraftAnswersAndAttachments(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
-	task := startTask(site)
+	task := site.CreateStartedTask()
 	original := site.CreateDraftInspection(&task.ID)
 	objectKey := site.InsertAttachment(api.AttachmentOwnerTypeInspectionItem, original.Results[0].ID)
 
@@ -34,7 +34,7 @@ func TestReassignmentCopiesDraftAnswersAndAttachments(t *testing.T) {
 func TestOriginalDraftCanBeSubmittedAfterHandover(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
-	task := startTask(site)
+	task := site.CreateStartedTask()
 	original := site.CreateDraftInspection(&task.ID)
 	site.AssignTask(task, api.TaskAssignment{AssigneeID: &site.Colleague.ID})
 
@@ -58,7 +58,7 @@ func TestUnchangedAnswerKeepsItsAuthorWhenTheCopyIsSubmitted(t *testing.T) {
 func TestCrewMemberReceivesTheDraftOnAcceptance(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
-	task := startTask(site)
+	task := site.CreateStartedTask()
 	site.CreateDraftInspection(&task.ID)
 	task = site.AssignTask(task, api.TaskAssignment{CrewID: new(site.CreateCrew(site.ID, "Alpha", site.Colleague).ID)})
 	require.Empty(t, site.PullChanges(site.Colleague, "").Inspections)
@@ -71,7 +71,7 @@ func TestCrewMemberReceivesTheDraftOnAcceptance(t *testing.T) {
 func TestDraftThatArrivesAfterReassignmentIsCopiedOnAcceptance(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
-	task := site.AssignTask(startTask(site), api.TaskAssignment{AssigneeID: &site.Colleague.ID})
+	task := site.AssignTask(site.CreateStartedTask(), api.TaskAssignment{AssigneeID: &site.Colleague.ID})
 	site.CreateDraftInspection(&task.ID)
 
 	fieldtest.TransitionTask(site.Colleague, task, api.TaskStatusAccepted)
@@ -117,7 +117,7 @@ func TestNothingIsCopiedOnceTheInspectionIsSubmitted(t *testing.T) {
 }
 
 func handOverToColleague(site *fieldtest.Site) (api.Task, api.Inspection) {
-	task := startTask(site)
+	task := site.CreateStartedTask()
 	site.CreateDraftInspection(&task.ID)
 	task = site.AssignTask(task, api.TaskAssignment{AssigneeID: &site.Colleague.ID})
 	return task, site.PullChanges(site.Colleague, "").Inspections[0]
