@@ -48,12 +48,5 @@ func validateEditable(ctx context.Context, querier database.Querier, owner owner
 	if owner.Type != api.RecordTypeDayLog {
 		return nil
 	}
-	location, err := sitetime.LoadLocation(ctx, querier, owner.SiteID)
-	if err != nil {
-		return err
-	}
-	if !sitetime.IsSameDay(owner.CreatedAt, occurredAt, location) {
-		return problem.Invalid("occurred_at", "day_closed")
-	}
-	return nil
+	return sitetime.RequireOpenDay(ctx, querier, owner.SiteID, owner.CreatedAt, occurredAt)
 }

@@ -56,6 +56,19 @@ func TestEntryKeepsItsSiteLocalDateAndTimes(t *testing.T) {
 	require.Equal(t, []string{"2026-06-15", "22:30", "01:15"}, []string{entry.Date.String(), entry.Time, *entry.EndTime})
 }
 
+func TestEntryInARepeatedHourStartsAtItsFirstOccurrence(t *testing.T) {
+	t.Parallel()
+	site := fieldtest.NewSite(t)
+	endOfSummerTime := time.Date(2025, time.October, 26, 0, 0, 0, 0, time.UTC)
+
+	site.CreateDayLogEntry(func(input *api.DayLogEntryCreate) {
+		input.TurbineID, input.Date.Time, input.Time = &site.Turbine.ID, endOfSummerTime, "01:30"
+	})
+
+	items := fieldtest.ListAll[api.HistoryItem](site.Technician, "/history?include_day_logs=true")
+	require.Equal(t, endOfSummerTime.Add(30*time.Minute), items[0].OccurredAt)
+}
+
 func TestEditReplacesEveryField(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)

@@ -65,8 +65,6 @@ func Delete(ctx context.Context, tx *changetracking.Transaction, caller access.C
 	return tx.DeleteRecord(api.RecordTypeDayLog, id, caller.UserID), nil
 }
 
-// lockEditableEntry judges the day by occurredAt, so an edit that was made offline before midnight
-// is accepted the next morning.
 func lockEditableEntry(ctx context.Context, tx *changetracking.Transaction, caller access.Caller, id uuid.UUID, occurredAt time.Time) error {
 	if err := tx.LockRecordSite(ctx, caller, api.RecordTypeDayLog, id); err != nil {
 		return err
@@ -78,14 +76,7 @@ func lockEditableEntry(ctx context.Context, tx *changetracking.Transaction, call
 	if entry.UserID != caller.UserID {
 		return problem.Forbidden("only the author may change a day log entry")
 	}
-	location, err := sitetime.LoadLocation(ctx, tx, entry.SiteID)
-	if err != nil {
-		return err
-	}
-	if !sitetime.IsSameDay(entry.CreatedAt, occurredAt, location) {
-		return problem.Invalid("occurred_at", "day_closed")
-	}
-	return nil
+	return sitetime.RequireOpenDay(ctx, tx, entry.SiteID, entry.CreatedAt, occurredAt)
 }
 
 // calculateStart converts a date and time at the transaction's site to an instant.
@@ -94,5 +85,9 @@ func calculateStart(ctx context.Context, tx *changetracking.Transaction, date ap
 	if err != nil {
 		return time.Time{}, err
 	}
-	return time.ParseInLocation("2006-01-02 15:04", date.Format(time.DateOnly)+" "+timeOfDay, location)
+	clockTime, err := time.Parse("15:04", timeOfDay)
+	if err != nil {
+		return time.Time{}, err
+	}
+	return sitetime.ResolveLocalTime(date.Time, clockTime.Hour()*60+clockTime.Minute(), location), nil
 }

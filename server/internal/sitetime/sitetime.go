@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"uptower/internal/database"
+	"uptower/internal/problem"
 )
 
 // LoadLocation returns the site's timezone.
@@ -27,7 +28,32 @@ func ConvertToDate(instant time.Time, location *time.Location) time.Time {
 	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
 }
 
-// IsSameDay reports whether both instants have the same calendar date in location.
-func IsSameDay(first, second time.Time, location *time.Location) bool {
-	return ConvertToDate(first, location).Equal(ConvertToDate(second, location))
+// RequireOpenDay returns a 422 unless a change occurred on the site's date of writtenAt. Judging by
+// occurredAt accepts, the next morning, an edit that was made offline before midnight.
+func RequireOpenDay(ctx context.Context, querier database.Querier, siteID uuid.UUID, writtenAt, occurredAt time.Time) error {
+	location, err := LoadLocation(ctx, querier, siteID)
+	if err != nil {
+		return err
+	}
+	if !ConvertToDate(writtenAt, location).Equal(ConvertToDate(occurredAt, location)) {
+		return problem.Invalid("occurred_at", "day_closed")
+	}
+	return nil
+}
+
+// ResolveLocalTime returns the instant at which the clock in location shows minuteOfDay on date.
+// It follows the app at a daylight-saving change: a repeated time is its first occurrence, and a
+// skipped time moves forward. time.Date guarantees neither.
+func ResolveLocalTime(date time.Time, minuteOfDay int, location *time.Location) time.Time {
+	getOffset := func(instant time.Time) time.Duration {
+		_, offsetSeconds := instant.In(location).Zone()
+		return time.Duration(offsetSeconds) * time.Second
+	}
+	wallClock := date.Add(time.Duration(minuteOfDay) * time.Minute)
+	previousOffset, nextOffset := getOffset(wallClock.AddDate(0, 0, -1)), getOffset(wallClock.AddDate(0, 0, 1))
+	isValidOffset := func(offset time.Duration) bool { return getOffset(wallClock.Add(-offset)) == offset }
+	if !isValidOffset(previousOffset) && isValidOffset(nextOffset) {
+		return wallClock.Add(-nextOffset)
+	}
+	return wallClock.Add(-previousOffset)
 }
