@@ -17,6 +17,9 @@ import (
 // restart does not postpone it.
 const maximumCheckInterval = time.Minute
 
+// A run that is recorded further ahead than this was claimed with a wrong clock, and is ignored.
+const maximumClockSkew = time.Minute
+
 // Job is periodic work. Run must be safe to repeat after a failure.
 type Job struct {
 	Name     string
@@ -79,8 +82,8 @@ func (s *Scheduler) runIfDue(ctx context.Context, job Job) (err error) {
 		now := s.Now()
 		claim, err := tx.Exec(ctx, `
 			INSERT INTO job_runs (name, scheduled_at) VALUES ($1, $2)
-			ON CONFLICT (name) DO UPDATE SET scheduled_at = $2 WHERE job_runs.scheduled_at < $2`,
-			job.Name, now.Truncate(job.Interval))
+			ON CONFLICT (name) DO UPDATE SET scheduled_at = $2 WHERE job_runs.scheduled_at NOT BETWEEN $2 AND $3`,
+			job.Name, now.Truncate(job.Interval), now.Add(maximumClockSkew))
 		if err != nil || claim.RowsAffected() == 0 {
 			return err
 		}

@@ -60,6 +60,28 @@ func TestReplicaSkipsAJobThatIsStillRunningInTheNextInterval(t *testing.T) {
 	require.NoError(t, <-firstResult)
 }
 
+func TestJobResumesAfterAClockThatWasAheadIsCorrected(t *testing.T) {
+	runCount := 0
+	scheduler, clock := createScheduler(t, func() error { runCount++; return nil })
+	require.NoError(t, scheduler.RunDueJobs(t.Context()))
+
+	clock.Advance(-time.Hour)
+	require.NoError(t, scheduler.RunDueJobs(t.Context()))
+
+	require.Equal(t, 2, runCount)
+}
+
+func TestReplicaWhoseClockIsSlightlyBehindDoesNotRepeatAJob(t *testing.T) {
+	runCount := 0
+	scheduler, clock := createScheduler(t, func() error { runCount++; return nil })
+	require.NoError(t, scheduler.RunDueJobs(t.Context()))
+
+	clock.Advance(-5 * time.Second)
+	require.NoError(t, scheduler.RunDueJobs(t.Context()))
+
+	require.Equal(t, 1, runCount)
+}
+
 func TestFailedJobRunsAgainInTheSameInterval(t *testing.T) {
 	expectedErr := errors.New("job failure")
 	scheduler, _ := createScheduler(t, func() error { return expectedErr })
