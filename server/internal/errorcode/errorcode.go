@@ -15,11 +15,12 @@ import (
 	"uptower/internal/access"
 	"uptower/internal/changetracking"
 	"uptower/internal/database"
+	"uptower/internal/fieldrecord"
 	"uptower/internal/problem"
 )
 
 // ListDefinitions returns the catalogue in order of model and code. A technician gets only the
-// models that stand at their sites.
+// models at their sites.
 func ListDefinitions(ctx context.Context, querier database.Querier, caller access.Caller) ([]api.ErrorCodeDefinition, error) {
 	definitions, err := database.QueryAll(ctx, querier, pgx.RowToStructByName[api.ErrorCodeDefinition], `
 		SELECT id, model, code, description
@@ -78,12 +79,8 @@ func writeDefinition(ctx context.Context, tx pgx.Tx, caller access.Caller, input
 	}
 	model, description := strings.TrimSpace(input.Model), strings.TrimSpace(input.Description)
 	var fieldErrors problem.FieldErrors
-	if model == "" {
-		fieldErrors.Add("model", "required")
-	}
-	if description == "" {
-		fieldErrors.Add("description", "required")
-	}
+	fieldrecord.ValidateRequiredText(&fieldErrors, "model", model)
+	fieldrecord.ValidateRequiredText(&fieldErrors, "description", description)
 	if err := fieldErrors.Err(); err != nil {
 		return api.ErrorCodeDefinition{}, err
 	}

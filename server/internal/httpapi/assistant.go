@@ -9,6 +9,7 @@ import (
 	"uptower/internal/assistant"
 )
 
+// AskAssistant implements POST /assistant/ask.
 func (h *Handlers) AskAssistant(c *gin.Context) {
 	input, ok := bindJSON[api.AssistantQuestion](c)
 	if !ok {
@@ -18,6 +19,7 @@ func (h *Handlers) AskAssistant(c *gin.Context) {
 	respond(c, http.StatusOK, message, err)
 }
 
+// ListAssistantMessages implements GET /assistant/messages.
 func (h *Handlers) ListAssistantMessages(c *gin.Context, params api.ListAssistantMessagesParams) {
 	page, err := assistant.ListMessages(c.Request.Context(), h.Pool, getCaller(c), params)
 	respond(c, http.StatusOK, page, err)

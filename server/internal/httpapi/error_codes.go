@@ -7,37 +7,30 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"uptower/api"
-	"uptower/internal/database"
 	"uptower/internal/errorcode"
 )
 
+// CreateErrorCodeDefinition implements POST /error-codes.
 func (h *Handlers) CreateErrorCodeDefinition(c *gin.Context) {
-	input, ok := bindJSON[api.ErrorCodeDefinition](c)
-	if !ok {
-		return
+	if input, ok := bindJSON[api.ErrorCodeDefinition](c); ok {
+		h.respondInTransaction(c, http.StatusCreated, func(tx pgx.Tx) (any, error) {
+			return errorcode.CreateDefinition(c.Request.Context(), tx, getCaller(c), input)
+		})
 	}
-	ctx := c.Request.Context()
-	definition, err := database.Transact(ctx, h.Pool, func(tx pgx.Tx) (api.ErrorCodeDefinition, error) {
-		return errorcode.CreateDefinition(ctx, tx, getCaller(c), input)
-	})
-	respond(c, http.StatusCreated, definition, err)
 }
 
+// UpdateErrorCodeDefinition implements PUT /error-codes/{id}.
 func (h *Handlers) UpdateErrorCodeDefinition(c *gin.Context, id api.RecordID) {
-	input, ok := bindJSON[api.ErrorCodeFields](c)
-	if !ok {
-		return
+	if input, ok := bindJSON[api.ErrorCodeFields](c); ok {
+		h.respondInTransaction(c, http.StatusOK, func(tx pgx.Tx) (any, error) {
+			return errorcode.UpdateDefinition(c.Request.Context(), tx, getCaller(c), id, input)
+		})
 	}
-	ctx := c.Request.Context()
-	definition, err := database.Transact(ctx, h.Pool, func(tx pgx.Tx) (api.ErrorCodeDefinition, error) {
-		return errorcode.UpdateDefinition(ctx, tx, getCaller(c), id, input)
-	})
-	respond(c, http.StatusOK, definition, err)
 }
 
+// DeleteErrorCodeDefinition implements DELETE /error-codes/{id}.
 func (h *Handlers) DeleteErrorCodeDefinition(c *gin.Context, id api.RecordID) {
-	ctx := c.Request.Context()
-	respondNoContent(c, pgx.BeginFunc(ctx, h.Pool, func(tx pgx.Tx) error {
-		return errorcode.DeleteDefinition(ctx, tx, getCaller(c), id)
-	}))
+	h.respondInTransaction(c, http.StatusNoContent, func(tx pgx.Tx) (any, error) {
+		return nil, errorcode.DeleteDefinition(c.Request.Context(), tx, getCaller(c), id)
+	})
 }

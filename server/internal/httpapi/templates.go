@@ -26,36 +26,33 @@ func (h *Handlers) GetTemplate(c *gin.Context, id api.RecordID) {
 // CreateTemplate implements POST /templates.
 func (h *Handlers) CreateTemplate(c *gin.Context) {
 	if input, ok := bindJSON[api.TemplateCreate](c); ok {
-		version, err := database.Transact(c.Request.Context(), h.Pool, func(tx pgx.Tx) (api.ChecklistTemplate, error) {
+		h.respondInTransaction(c, http.StatusCreated, func(tx pgx.Tx) (any, error) {
 			return template.Create(c.Request.Context(), tx, getCaller(c), input, h.Now())
 		})
-		respond(c, http.StatusCreated, version, err)
 	}
 }
 
 // UpdateTemplate implements PUT /templates/{id}.
 func (h *Handlers) UpdateTemplate(c *gin.Context, id api.RecordID) {
 	if input, ok := bindJSON[api.TemplateFields](c); ok {
-		version, err := database.Transact(c.Request.Context(), h.Pool, func(tx pgx.Tx) (api.ChecklistTemplate, error) {
+		h.respondInTransaction(c, http.StatusOK, func(tx pgx.Tx) (any, error) {
 			return template.Update(c.Request.Context(), tx, getCaller(c), id, input, h.Now())
 		})
-		respond(c, http.StatusOK, version, err)
 	}
 }
 
 // SetTemplateArchived implements PUT /templates/{id}/archived.
 func (h *Handlers) SetTemplateArchived(c *gin.Context, id api.RecordID) {
 	if input, ok := bindJSON[api.TemplateArchiveInput](c); ok {
-		version, err := database.Transact(c.Request.Context(), h.Pool, func(tx pgx.Tx) (api.ChecklistTemplate, error) {
+		h.respondInTransaction(c, http.StatusOK, func(tx pgx.Tx) (any, error) {
 			return template.SetArchived(c.Request.Context(), tx, getCaller(c), id, input.Archived)
 		})
-		respond(c, http.StatusOK, version, err)
 	}
 }
 
 // DeleteTemplate implements DELETE /templates/{id}.
 func (h *Handlers) DeleteTemplate(c *gin.Context, id api.RecordID) {
-	respondNoContent(c, pgx.BeginFunc(c.Request.Context(), h.Pool, func(tx pgx.Tx) error {
-		return template.Delete(c.Request.Context(), tx, getCaller(c), id)
-	}))
+	h.respondInTransaction(c, http.StatusNoContent, func(tx pgx.Tx) (any, error) {
+		return nil, template.Delete(c.Request.Context(), tx, getCaller(c), id)
+	})
 }
