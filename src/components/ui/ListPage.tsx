@@ -2,10 +2,10 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useRef, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { InputViewport } from './InputViewport';
 import { Page, type PageSlots } from './Page';
 import { useContentBottomPadding } from './pageInsets';
 import { useRefreshControl } from './useRefreshControl';
-import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 interface Props<Item> extends PageSlots, Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
   /** Enables pull to refresh. The spinner shows until the returned promise settles. */
@@ -31,16 +31,17 @@ export function ListPage<Item>({
 }: Props<Item>) {
   const ownListRef = useRef<FlashListRef<Item>>(null);
   const activeListRef = listRef ?? ownListRef;
-  const viewportProps = useRevealFocusedInput(distance => {
-    const list = activeListRef.current;
-    list?.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + distance, animated: true });
-  });
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useContentBottomPadding(Boolean(footer), Boolean(addButton));
 
+  function scrollBy(distance: number) {
+    const list = activeListRef.current;
+    list?.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + distance, animated: true });
+  }
+
   return (
     <Page header={header} footer={footer} addButton={addButton}>
-      <View {...viewportProps} style={styles.viewport}>
+      <InputViewport scrollBy={scrollBy} style={styles.viewport}>
         <FlashList
           ref={activeListRef}
           contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -50,7 +51,7 @@ export function ListPage<Item>({
           refreshControl={refreshControl}
           {...listProps}
         />
-      </View>
+      </InputViewport>
     </Page>
   );
 }

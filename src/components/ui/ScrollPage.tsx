@@ -1,10 +1,10 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { FormScrollView } from './FormScrollView';
 import { Page, type PageSlots } from './Page';
 import { useContentBottomPadding } from './pageInsets';
 import { useRefreshControl } from './useRefreshControl';
-import { useRevealFocusedInput } from './useRevealFocusedInput';
 import { InvalidFieldsContext, useScrollToFirstError } from './useScrollToFirstError';
 
 interface Props extends PageSlots {
@@ -19,32 +19,22 @@ interface Props extends PageSlots {
 export function ScrollPage({ submitCount = 0, onRefresh, children, ...slots }: Props) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const scrollOffsetRef = useRef(0);
   const invalidFields = useScrollToFirstError(scrollRef, contentRef, submitCount);
-  const viewportProps = useRevealFocusedInput(distance =>
-    scrollRef.current?.scrollTo({ y: scrollOffsetRef.current + distance }),
-  );
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useContentBottomPadding(Boolean(slots.footer), Boolean(slots.addButton));
 
   return (
     <Page {...slots}>
-      <View {...viewportProps} style={styles.viewport}>
-        <ScrollView
-          ref={scrollRef}
-          contentContainerStyle={styles.container}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          scrollEventThrottle={32}
-          onScroll={event => {
-            scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-          }}
-        >
-          <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
-            <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
-          </View>
-        </ScrollView>
-      </View>
+      <FormScrollView
+        scrollRef={scrollRef}
+        refreshControl={refreshControl}
+        style={styles.viewport}
+        contentContainerStyle={styles.container}
+      >
+        <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
+      </FormScrollView>
     </Page>
   );
 }

@@ -1,22 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/metrics';
 import { IsInActionBarContext } from './ActionBar';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { SlideIn } from './SlideIn';
+import { useSheetLifecycle } from './useSheetLifecycle';
 
 export interface SheetProps {
   visible: boolean;
@@ -50,15 +43,7 @@ export function Sheet({
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const wasVisibleRef = useRef(false);
-
-  useEffect(() => {
-    // Android's Modal has no `onDismiss`, and can present the next one at once.
-    if (Platform.OS === 'android' && wasVisibleRef.current && !visible) {
-      onClosed?.();
-    }
-    wasVisibleRef.current = visible;
-  }, [visible, onClosed]);
+  useSheetLifecycle({ visible, onClose, onClosed });
 
   return (
     <Modal
@@ -97,13 +82,13 @@ export function Sheet({
           </View>
           <IsInActionBarContext value={false}>
             {scrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <FormScrollView
+                style={styles.viewport}
                 alwaysBounceVertical={false}
                 contentContainerStyle={styles.content}
               >
                 {children}
-              </ScrollView>
+              </FormScrollView>
             ) : (
               children
             )}
@@ -132,6 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
+  viewport: { flexGrow: 1, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
 }));

@@ -12,6 +12,7 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useInputBoxStyle } from './useInputBoxStyle';
+import { useTrackFocusedInput } from './useTrackFocusedInput';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -45,6 +46,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, isInvalid: Boolean(error) });
+  const boxProps = useTrackFocusedInput(isFocused);
   const minHeight = minLineCount * typography.body.lineHeight + 2 * spacing.md;
   const accessory = secureTextEntry ? (
     <IconButton
@@ -59,7 +61,7 @@ export function TextField({
 
   return (
     <FieldFrame label={label} hideLabel={hideLabel} optional={optional} hint={hint} error={error}>
-      <View style={boxStyle}>
+      <View {...boxProps} style={boxStyle}>
         {icon && <Icon icon={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
