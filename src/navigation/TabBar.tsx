@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { BottomBar } from '../components/ui/BottomBar';
 import { Icon } from '../components/ui/Icon';
@@ -10,11 +10,15 @@ import { radii, spacing } from '../theme/metrics';
 import { fonts, fontScaleLimits } from '../theme/typography';
 import { listTabs } from './tabs';
 
+// iOS has no trait for `tab` or `tablist`. VoiceOver reads "tab, 1 of 5" only inside a `tabbar`.
+const ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const { role } = useCurrentUser();
   return (
-    <BottomBar role="tablist" style={styles.bar}>
+    <BottomBar {...ROLE_PROPS} collapsable={false} style={styles.bar}>
       {listTabs(role).map(tab => {
         const isSelected = state.routes[state.index]?.name === tab.name;
         const color = isSelected ? 'primary' : 'textSecondary';

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { darkTheme, lightTheme } from './themes';
 import { ThemeContext } from './useTheme';
 
@@ -14,6 +14,12 @@ interface Props {
 export function ThemeProvider({ preference, children }: Props) {
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+
+  // Native views, such as Android's date dialog and the share sheet, follow only this setting.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
+
   return (
     <ThemeContext value={isDark ? darkTheme : lightTheme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

@@ -22,4 +22,4 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Limits on the system text size: content doubles, text in fixed-size chrome grows less. */
-export const fontScaleLimits = { content: 2, chrome: 1.3 } as const;
+export const fontScaleLimits = { content: 2, chrome: 1.3, fixed: 1 } as const;

@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextLink, type LabelledAction } from './TextLink';
 import { toneIcons } from './toneIcons';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface Props {
   tone?: Tone;
@@ -26,11 +27,13 @@ export function Banner({
   action,
 }: Props) {
   const theme = useTheme();
+  const isAlert = tone === 'danger';
+  useVoiceOverAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: getToneFill(theme, tone) }]}>
       <Icon icon={icon} color={tone} />
       <View style={styles.content}>
-        <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+        <View accessible role={isAlert ? 'alert' : undefined} aria-live="polite">
           {title ? (
             <AppText variant="cardTitle" color={tone}>
               {title}

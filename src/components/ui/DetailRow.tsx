@@ -15,7 +15,7 @@ interface Props {
 /** A read-only label and value inside a `RowGroup`. */
 export function DetailRow({ label, value, stacked = false, children }: Props) {
   return (
-    <View style={[styles.row, !stacked && styles.inline]}>
+    <View accessible={!children} style={[styles.row, !stacked && styles.inline]}>
       <AppText variant="secondary">{label}</AppText>
       {value ? (
         <AppText selectable variant={stacked ? 'body' : 'bodyStrong'} style={styles.value}>

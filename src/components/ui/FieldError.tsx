@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface Props {
   message: string;
 }
 
 export function FieldError({ message }: Props) {
+  useVoiceOverAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>
       <Icon icon={CircleAlert} color="danger" size={sizes.iconSmall} />

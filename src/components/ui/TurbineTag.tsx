@@ -21,7 +21,7 @@ export function TurbineTag({ tag }: Props) {
           color="primary"
           numberOfLines={1}
           ellipsizeMode="middle"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={fontScaleLimits.fixed}
         >
           {prefix}
         </AppText>
