@@ -137,6 +137,19 @@ it('keeps the tap that launched the Android app for the first listener only', as
   expect(secondListener).not.toHaveBeenCalled();
 });
 
+it('opens a launch tap once when Android also reports it as an event', async () => {
+  const notification = { data: { message: JSON.stringify(ASSIGNMENT) } };
+  const detail = { notification, pressAction: { id: 'default' } };
+  library.getInitialNotification.mockResolvedValueOnce(detail);
+  const listener = jest.fn();
+  createChannel('android').channel.onOpen(listener);
+
+  library.onForegroundEvent.mock.lastCall?.[0]({ type: EventType.PRESS, detail });
+  await flushPromises();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 it('runs the Android foreground service from registering to unregistering', async () => {
   const { channel } = createChannel('android');
 
@@ -147,6 +160,14 @@ it('runs the Android foreground service from registering to unregistering', asyn
   expect(listDisplayed()).toMatchObject([{ android: { asForegroundService: true } }]);
   await expect(serviceTask).resolves.toBeUndefined();
   expect(library.stopForegroundService).toHaveBeenCalled();
+});
+
+it('does not stop an Android service that it never started', async () => {
+  const { channel } = createChannel('android');
+
+  await channel.unregister();
+
+  expect(library.stopForegroundService).not.toHaveBeenCalled();
 });
 
 it('waits for the foreground to start the Android service', async () => {

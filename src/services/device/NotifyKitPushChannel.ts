@@ -32,6 +32,8 @@ function logFailure(error: unknown): void {
  */
 export class NotifyKitPushChannel extends PushEvents implements PushChannel {
   private isRegistered = false;
+  private isServiceStarted = false;
+  private lastTappedId: string | null = null;
   private finishServiceTask: (() => void) | null = null;
 
   constructor(
@@ -73,8 +75,7 @@ export class NotifyKitPushChannel extends PushEvents implements PushChannel {
 
   async unregister(): Promise<void> {
     this.isRegistered = false;
-    this.finishServiceTask?.();
-    await notifee.stopForegroundService();
+    await this.stopForegroundService();
     await notifee.cancelDisplayedNotifications();
   }
 
@@ -111,7 +112,17 @@ export class NotifyKitPushChannel extends PushEvents implements PushChannel {
       (await this.canDisplayNotifications()) &&
       this.appLifecycle.isForeground()
     ) {
+      this.isServiceStarted = true;
       await displayConnectionNotification();
+    }
+  }
+
+  /** The library starts a stopped service in order to stop it, which crashes in the background. */
+  private async stopForegroundService(): Promise<void> {
+    if (this.isServiceStarted) {
+      this.isServiceStarted = false;
+      this.finishServiceTask?.();
+      await notifee.stopForegroundService();
     }
   }
 
@@ -123,7 +134,9 @@ export class NotifyKitPushChannel extends PushEvents implements PushChannel {
 
   private handleTap(notification: Notification | undefined): void {
     const message = readMessage(notification);
-    if (message) {
+    // On Android the tap that launches the app is both an event and the initial notification.
+    if (message && message.id !== this.lastTappedId) {
+      this.lastTappedId = message.id;
       this.emitOpen(message);
     }
   }
