@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useSessionActions } from '../../hooks/useSession';
 import { WelcomePage } from './components/WelcomePage';
 
@@ -10,6 +11,11 @@ import { WelcomePage } from './components/WelcomePage';
 export function UnlockScreen() {
   const { unlock, beginReauthentication } = useSessionActions();
   const [hasFailed, setHasFailed] = useState(false);
+  const isForeground = useIsForeground();
+  const [hasBeenForeground, setHasBeenForeground] = useState(isForeground);
+  if (isForeground && !hasBeenForeground) {
+    setHasBeenForeground(true);
+  }
 
   const promptForUnlock = useCallback(() => {
     unlock().then(
@@ -17,7 +23,13 @@ export function UnlockScreen() {
       () => setHasFailed(true),
     );
   }, [unlock]);
-  useEffect(promptForUnlock, [promptForUnlock]);
+
+  // iOS also mounts the app for a background fetch, during which a prompt fails.
+  useEffect(() => {
+    if (hasBeenForeground) {
+      promptForUnlock();
+    }
+  }, [hasBeenForeground, promptForUnlock]);
 
   return (
     <WelcomePage subtitle="Unlock to continue your work">
