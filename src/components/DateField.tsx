@@ -1,9 +1,11 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import type { CalendarDate } from '../api/generated';
 import { formatRelativeDate } from '../domain/siteTime';
 import { ThemedDateTimePicker } from './ThemedDateTimePicker';
+import { Button } from './ui/Button';
 import { PickerField, type PickerFieldProps } from './ui/PickerField';
 
 interface Props extends PickerFieldProps {
@@ -43,6 +45,18 @@ export function DateField({
           maximumDate={maximumDate}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
+        />
+      )}
+      {/* The iOS calendar opens on today, and reports no tap on the day that is already selected. */}
+      {isOpen && !value && Platform.OS === 'ios' && (
+        <Button
+          compact
+          variant="secondary"
+          label="Use today"
+          onPress={() => {
+            onChange(today);
+            setIsOpen(false);
+          }}
         />
       )}
     </>
