@@ -1,6 +1,11 @@
 import { Keyboard, useWindowDimensions } from 'react-native';
 import type { AttachmentKind } from '../../api/generated';
-import { MAX_ATTACHMENT_COUNT, type AttachmentOwner } from '../../domain/attachments';
+import {
+  formatFileSize,
+  MAX_ATTACHMENT_COUNT,
+  MAX_SIZE_BYTES,
+  type AttachmentOwner,
+} from '../../domain/attachments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAttachFiles } from '../../hooks/useAttachFiles';
 import { useAttachments } from '../../hooks/useAttachments';
@@ -15,13 +20,16 @@ import { AttachmentList } from './AttachmentList';
 const KINDS: AttachmentKind[] = ['photo', 'video', 'file'];
 /** In a narrower window the three buttons fit on one line only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 370;
+const COUNT_LIMIT_HINT = `The limit is ${MAX_ATTACHMENT_COUNT} attachments.`;
+const SIZE_LIMITS = KINDS.map(kind => `${formatFileSize(MAX_SIZE_BYTES[kind])} a ${kind}`);
+const SIZE_LIMIT_HINT = `Up to ${SIZE_LIMITS.join(', ')}.`;
 
 interface Props {
   /** The owner need not exist yet. In a recycled list row, key the field by `owner.id`. */
   owner: AttachmentOwner;
   /** False for a submitted record, which keeps the files that the server has. */
   canRemoveUploaded: boolean;
-  /** Without one, the field has no heading. */
+  /** Without one, the field has no heading and does not state the size limits. */
   label?: string;
 }
 
@@ -53,7 +61,7 @@ export function AttachmentField({ owner, canRemoveUploaded, label }: Props) {
       label={label ?? 'Attachments'}
       hideLabel={!label}
       optional
-      hint={isFull ? `The limit is ${MAX_ATTACHMENT_COUNT} attachments.` : undefined}
+      hint={isFull ? COUNT_LIMIT_HINT : label && SIZE_LIMIT_HINT}
     >
       {items.length > 0 && (
         <AttachmentList

@@ -6,6 +6,7 @@ import {
   NotificationHost,
 } from '../../components/notifications/NotificationHost';
 import { NotificationSettings } from '../../components/notifications/NotificationSettings';
+import { DAY_MS, toInstant } from '../../domain/siteTime';
 import { notificationScreens } from '../../navigation/groups/notifications';
 import { navigationRef } from '../../navigation/navigationRef';
 import { RootStack } from '../../navigation/RootStack';
@@ -60,6 +61,34 @@ describe('the list', () => {
     await pressControl('Mark all as read');
 
     expect(screen.queryAllByText('Unread')).toEqual([]);
+  });
+
+  it('groups notifications by day, newest first', async () => {
+    const services = createFakeServices();
+    const notifications = [DAY_MS, 0, 0].map(ageMs =>
+      createTestNotification({ created_at: toInstant(services.clock.now() - ageMs) }),
+    );
+    await renderNotifications(notifications, services);
+
+    await pressControl('Notifications, 3 unread');
+
+    const [, firstHeading, secondHeading] = screen.getAllByRole('heading');
+    expect(firstHeading).toHaveTextContent('Today');
+    expect(secondHeading).toHaveTextContent('Yesterday');
+  });
+
+  it('narrows to the unread notifications', async () => {
+    const readNotification = createTestNotification({
+      title: 'Cancelled',
+      read_at: ASSIGNMENT.created_at,
+    });
+    await renderNotifications([ASSIGNMENT, readNotification]);
+    await pressControl('Notifications, 1 unread');
+
+    await pressControl('Unread only');
+
+    expect(screen.getByText('New task')).toBeOnTheScreen();
+    expect(screen.queryByText('Cancelled')).toBeNull();
   });
 
   it('gains a notification that was sent while the phone was offline', async () => {

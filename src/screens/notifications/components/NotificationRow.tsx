@@ -3,7 +3,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { CardRow } from '../../../components/ui/CardRow';
 import { IconTile } from '../../../components/ui/IconTile';
-import { formatEventTime } from '../../../domain/siteTime';
+import { getSiteTime } from '../../../domain/siteTime';
 import { useOpenNotification } from '../../../hooks/useOpenNotification';
 import { useSiteTimezone } from '../../../hooks/useReferenceData';
 import type { LocalNotification } from '../../../redux/records/types';
@@ -11,11 +11,9 @@ import { notificationKindAppearances } from '../../../theme/appearances';
 
 interface Props {
   notification: LocalNotification;
-  /** Decides whether the time also shows its date. */
-  nowMs: number;
 }
 
-export function NotificationRow({ notification, nowMs }: Props) {
+export function NotificationRow({ notification }: Props) {
   const openNotification = useOpenNotification();
   const timezone = useSiteTimezone(notification.site_id);
   const { icon, tone } = notificationKindAppearances[notification.kind];
@@ -28,9 +26,7 @@ export function NotificationRow({ notification, nowMs }: Props) {
       onPress={() => openNotification(notification)}
     >
       {isUnread && <Badge icon={CircleDot} tone="primary" label="Unread" />}
-      <AppText variant="secondary">
-        {formatEventTime(notification.created_at, timezone, nowMs)}
-      </AppText>
+      <AppText variant="secondary">{getSiteTime(notification.created_at, timezone)}</AppText>
     </CardRow>
   );
 }
