@@ -20,8 +20,10 @@ import { AddRecordButton } from './components/AddRecordButton';
 import { ShortcutTiles } from './components/ShortcutTiles';
 import { WorkloadHero } from './components/WorkloadHero';
 import { buildTodayPlan } from './todayPlan';
+import { useRefreshOnFocus } from './useRefreshOnFocus';
 
 export function TodayScreen() {
+  useRefreshOnFocus();
   const user = useCurrentUser();
   const nowMs = useNow();
   const sites = useSites();

@@ -16,6 +16,7 @@ import {
 } from '../../testing/factories';
 import { createFakeServices } from '../../testing/fakes/createFakeServices';
 import { startTestApp } from '../../testing/startTestApp';
+import { pressControl } from '../../testing/userActions';
 import { NotifyKitPushChannel } from './NotifyKitPushChannel';
 
 jest.mock('react-native-notify-kit', () =>
@@ -39,15 +40,20 @@ async function startPhone(authorizationStatus: AuthorizationStatus) {
   const pushChannel = new NotifyKitPushChannel(services.webSocketClient, services.appLifecycle);
   Object.assign(services, { pushChannel });
   const { server } = await startTestApp({ services });
-  server.respond(
-    'GET /sync/changes',
-    createTestChangePage({ tasks: [TASK], notifications: [ASSIGNMENT] }),
-  );
+  const assignTask = () =>
+    server.respond(
+      'GET /sync/changes',
+      createTestChangePage({ tasks: [TASK], notifications: [ASSIGNMENT] }),
+    );
   const data = JSON.stringify({ type: 'notification', notification: ASSIGNMENT });
   return {
+    assignTask,
     advanceClock: (durationMs: number) => act(async () => services.clock.advanceBy(durationMs)),
     signalAssignment: () =>
-      act(async () => services.webSocketClient.emit({ type: 'message', data })),
+      act(async () => {
+        assignTask();
+        services.webSocketClient.emit({ type: 'message', data });
+      }),
     mountApp: () =>
       renderAsync(
         <SafeAreaProvider initialMetrics={METRICS}>
@@ -94,6 +100,7 @@ it('opens the task for a tap that came before the first screen', async () => {
 it('shows an assignment on Today by the 60 s poll when permission is denied', async () => {
   const phone = await startPhone(AuthorizationStatus.DENIED);
   await phone.mountApp();
+  phone.assignTask();
 
   await phone.advanceClock(59_999);
   expect(screen.queryByText(TASK.title)).toBeNull();
@@ -101,4 +108,15 @@ it('shows an assignment on Today by the 60 s poll when permission is denied', as
 
   expect(screen.getByText(TASK.title)).toBeOnTheScreen();
   expect(library.displayNotification).not.toHaveBeenCalled();
+});
+
+it('shows an assignment on switching to Today when permission is denied', async () => {
+  const phone = await startPhone(AuthorizationStatus.DENIED);
+  await phone.mountApp();
+  await pressControl('More', 'tab');
+  phone.assignTask();
+
+  await pressControl('Today', 'tab');
+
+  expect(await screen.findByText(TASK.title)).toBeOnTheScreen();
 });
