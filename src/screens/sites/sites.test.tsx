@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { siteScreens } from '../../navigation/groups/sites';
+import { turbineScreens } from '../../navigation/groups/turbines';
 import { createTestAccount } from '../../testing/createTestAccount';
-import { createTestCrew, createTestUser, TEST_SITE_ID } from '../../testing/factories';
+import {
+  createTestCrew,
+  createTestSite,
+  createTestTurbine,
+  createTestUser,
+  TEST_SITE_ID,
+} from '../../testing/factories';
 import { renderRoute } from '../../testing/renderRoute';
 import { enterText, pressControl } from '../../testing/userActions';
 import { listTimezoneOptions } from './timezoneOptions';
@@ -71,4 +78,25 @@ test('says what keeps a crew from being deleted', async () => {
   await pressControl('Delete');
 
   expect(await screen.findByText('Remove this crew’s members first.')).toBeOnTheScreen();
+});
+
+test('a site’s Turbines row lists only that site’s turbines', async () => {
+  const otherSite = createTestSite({ id: 'other-site', name: 'Coyote Bluff' });
+  const otherTurbine = createTestTurbine({ id: 'other', site_id: otherSite.id, tag: 'T-99' });
+  await renderRoute(
+    <>
+      {siteScreens}
+      {turbineScreens}
+    </>,
+    { name: 'SiteDetail', params: { siteId: TEST_SITE_ID } },
+    {
+      user: { ...SUPERVISOR, site_ids: [TEST_SITE_ID, otherSite.id] },
+      referenceData: { sites: [createTestSite(), otherSite] },
+      records: { turbine: [createTestTurbine(), otherTurbine] },
+    },
+  );
+
+  await pressControl(/^Turbines/);
+
+  expect(screen.getByText(/^T-\d+$/)).toHaveTextContent('T-07');
 });

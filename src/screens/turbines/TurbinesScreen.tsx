@@ -27,13 +27,13 @@ import { RegisterRow } from './components/RegisterRow';
 
 const STATUS_OPTIONS = listAppearanceOptions(turbineStatusAppearances);
 
-export function TurbinesScreen({ navigation }: ScreenProps<'Turbines'>) {
+export function TurbinesScreen({ navigation, route }: ScreenProps<'Turbines'>) {
   const isSupervisor = useCurrentUser().role === 'supervisor';
   const sites = useSites();
   const turbines = useCurrentRecords('turbine');
   const { refresh } = useRefresh();
   const [searchText, setSearchText] = useState('');
-  const [siteId, setSiteId] = useState<string>();
+  const [siteId, setSiteId] = useState(route.params?.siteId);
   const [status, setStatus] = useState<TurbineStatus>();
   const options = useTurbineOptions(siteId);
 

@@ -1,5 +1,5 @@
 export type TurbineRoutes = {
-  Turbines: undefined;
+  Turbines: { siteId: string } | undefined;
   TurbineDetail: { turbineId: string };
   TurbineEditor: { turbineId?: string; siteId?: string } | undefined;
 };

@@ -38,7 +38,7 @@ export function SiteOverview({ site }: Props) {
           icon={Wind}
           title="Turbines"
           value={String(turbineCount)}
-          onPress={() => navigation.navigate('Turbines')}
+          onPress={() => navigation.navigate('Turbines', { siteId })}
         />
         <ListRow
           icon={FileUp}
