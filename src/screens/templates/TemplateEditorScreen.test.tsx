@@ -39,6 +39,20 @@ async function openEditor(versions?: ChecklistTemplate[]) {
   return app;
 }
 
+/** Adds each created version to `versions`, and then drops the connection. */
+function loseCreateResponses(server: FakeApiServer, versions: ChecklistTemplate[]) {
+  server.respond('POST /templates', ({ body }: FakeRequest) => {
+    versions.push(
+      createTestTemplate({
+        version: 2,
+        updated_at: '2026-03-10T09:00:00Z',
+        ...(body as TemplateCreate),
+      }),
+    );
+    throw new TypeError('connection reset');
+  });
+}
+
 it('denies a technician access', async () => {
   await renderWithServices(navigator);
 
@@ -128,10 +142,7 @@ it('keeps an item whose sheet and editor were dismissed without saving', async (
 it('updates the draft that a save with a lost response created', async () => {
   const versions = [publishedVersion];
   const { server } = await openEditor(versions);
-  server.respond('POST /templates', ({ body }: FakeRequest) => {
-    versions.push(createTestTemplate({ version: 2, ...(body as TemplateCreate) }));
-    throw new TypeError('connection reset');
-  });
+  loseCreateResponses(server, versions);
   await enterText('Name', 'Annual service');
   await pressControl('Save draft');
   await screen.findByText(/Could not reach the server/);
@@ -142,6 +153,22 @@ it('updates the draft that a save with a lost response created', async () => {
   expect(server.listRequests(`PUT /templates/${versions[1]?.id}`)).toMatchObject([
     { body: { name: 'Annual service' } },
   ]);
+});
+
+it('publishes one version when a publication with a lost response is repeated', async () => {
+  const versions = [publishedVersion];
+  const { server } = await openEditor(versions);
+  loseCreateResponses(server, versions);
+  await enterText('Name', 'Annual service');
+  await pressControl('Publish');
+  await pressControl('Publish now');
+  await screen.findByText(/Could not reach the server/);
+
+  await pressControl('Publish');
+  await pressControl('Publish now');
+
+  expect(await screen.findByText('Version 2 published')).toBeOnTheScreen();
+  expect(versions).toHaveLength(2);
 });
 
 it('shows an earlier version read-only', async () => {

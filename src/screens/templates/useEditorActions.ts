@@ -20,7 +20,7 @@ export function useEditorActions(
   const showToast = useToast();
   const showError = useErrorToast();
   const { refresh } = useRefresh();
-  const saveTemplate = useSaveTemplate(latestVersion?.template_id, edits.newVersionId);
+  const saveTemplate = useSaveTemplate(latestVersion?.template_id, edits);
   const [activeIntent, setActiveIntent] = useState<SaveIntent>();
 
   async function saveAndLeave(intent: SaveIntent) {

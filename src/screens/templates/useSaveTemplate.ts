@@ -4,11 +4,36 @@ import {
   type ChecklistTemplate,
   type TemplateFields,
 } from '../../api/generated';
+import { listLatestVersions } from '../../domain/checklists';
 import { createId } from '../../domain/createId';
+import type { TemplateEdits } from './useTemplateEdits';
 import { useTemplateVersions } from './useTemplateVersions';
 
+const CONTENT_KEYS = [
+  'name',
+  'published',
+  'sections',
+  'title',
+  'items',
+  'key',
+  'text',
+  'required',
+  'reading',
+  'unit',
+  'minimum',
+  'maximum',
+];
+
+/** Lists the keys in a fixed order, which the server's JSON does not share with the editor's. */
+function serializeContent(fields: TemplateFields): string {
+  return JSON.stringify(fields, CONTENT_KEYS);
+}
+
 /** Returns the function that updates the template's draft, or else creates its next version. */
-export function useSaveTemplate(templateId: string | undefined, newVersionId: string) {
+export function useSaveTemplate(
+  templateId: string | undefined,
+  { newVersionId, baseUpdatedAt }: TemplateEdits,
+) {
   const { refetch } = useTemplateVersions();
   const [createTemplate] = useCreateTemplateMutation();
   const [updateTemplate] = useUpdateTemplateMutation();
@@ -23,6 +48,16 @@ export function useSaveTemplate(templateId: string | undefined, newVersionId: st
     );
     if (draft) {
       return updateTemplate({ id: draft.id, templateFields }).unwrap();
+    }
+    const latestVersion = listLatestVersions(versions).find(
+      version => version.template_id === targetTemplateId,
+    );
+    if (
+      latestVersion &&
+      latestVersion.updated_at !== baseUpdatedAt &&
+      serializeContent(latestVersion) === serializeContent(templateFields)
+    ) {
+      return latestVersion;
     }
     const id = earlierAttempt ? createId() : newVersionId;
     return createTemplate({

@@ -52,6 +52,7 @@ export function useTemplateEdits(
     isLoaded: autosave.isLoaded,
     content: edits.content,
     newVersionId: edits.newVersionId,
+    baseUpdatedAt: edits.baseUpdatedAt,
     hasUnsavedEdits: Boolean(unsavedEdits),
     /** Whether the server has a newer version than the one that the edits began from. */
     isOutdated: edits.baseUpdatedAt !== latestVersion?.updated_at,
