@@ -4,6 +4,7 @@ import { App } from './App';
 import { HOUR_MS, MINUTE_MS } from './domain/siteTime';
 import { createTestUser, TEST_TURBINE_ID } from './testing/factories';
 import { createFakeServices } from './testing/fakes/createFakeServices';
+import { pushRoute } from './testing/renderRoute';
 import {
   createTestSession,
   startTestApp,
@@ -50,6 +51,11 @@ async function openProfile(options?: TestAppOptions) {
   await pressControl('More', 'tab');
   await pressControl('Profile');
   return app;
+}
+
+async function startReport() {
+  await pushRoute({ name: 'ReportEditor' });
+  await enterText('Problem', 'Half written');
 }
 
 describe('signing in', () => {
@@ -145,9 +151,10 @@ describe('signing in', () => {
 });
 
 describe('biometric unlock', () => {
-  async function lockFromProfile() {
+  async function lockFromProfile(openScreen?: () => Promise<void>) {
     const { services } = await openProfile({ isOnline: false });
     await pressControl('Biometric unlock', 'switch');
+    await openScreen?.();
     services.biometrics.promptResult = 'cancelled';
     await act(async () => {
       services.appLifecycle.setForeground(false);
@@ -162,6 +169,15 @@ describe('biometric unlock', () => {
 
     expect(screen.getByText(/Still locked/)).toBeOnTheScreen();
     expect(screen.queryByText(createTestUser().email, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('returns to a new report with its input', async () => {
+    const services = await lockFromProfile(startReport);
+    services.biometrics.promptResult = 'success';
+
+    await pressControl('Unlock');
+
+    expect(await screen.findByLabelText('Problem')).toHaveDisplayValue('Half written');
   });
 
   it('returns to the screen that was open', async () => {
@@ -186,6 +202,16 @@ describe('Profile', () => {
     await pressControl('Sign out anyway');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('counts an unsaved report as unsynced work before signing out', async () => {
+    await openProfile();
+    await startReport();
+    await pressControl('Close');
+
+    await pressControl('Sign out');
+
+    expect(screen.getByText('1 item hasn’t synced')).toBeOnTheScreen();
   });
 
   it('shows a wrong current password at its field', async () => {

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { describeError } from '../api/errorMessages';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useErrorToast } from './sync/useErrorToast';
 import { ConfirmSheet } from './ui/ConfirmSheet';
 import { IconButton } from './ui/IconButton';
 import { useToast } from './ui/useToast';
@@ -29,6 +29,7 @@ export function DeleteButton({
 }: Props) {
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteAndLeave() {
@@ -37,7 +38,7 @@ export function DeleteButton({
       showToast(confirmation);
       navigation.goBack();
     } catch (error) {
-      showToast(describeError(error), { tone: 'danger' });
+      showError(error);
     }
   }
 

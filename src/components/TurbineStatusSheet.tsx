@@ -1,7 +1,7 @@
-import { describeError } from '../api/errorMessages';
 import type { Turbine, TurbineStatus } from '../api/generated';
 import { useFieldCommands } from '../hooks/useFieldCommands';
 import { listAppearanceOptions, turbineStatusAppearances } from '../theme/appearances';
+import { useErrorToast } from './sync/useErrorToast';
 import { OptionSheet } from './ui/OptionSheet';
 import { useToast } from './ui/useToast';
 
@@ -23,6 +23,7 @@ export function TurbineStatusSheet({
 }: Props) {
   const { setTurbineStatus } = useFieldCommands();
   const showToast = useToast();
+  const showError = useErrorToast();
 
   async function saveStatus(status: TurbineStatus) {
     if (status === turbine.status) {
@@ -32,7 +33,7 @@ export function TurbineStatusSheet({
       await setTurbineStatus(turbine.id, status);
       showToast(`${turbine.tag} is now ${turbineStatusAppearances[status].label.toLowerCase()}`);
     } catch (error) {
-      showToast(describeError(error), { tone: 'danger' });
+      showError(error);
     }
   }
 

@@ -32,6 +32,15 @@ export function toReportFormValues(report: Unconfirmed<Report>): ReportFormValue
   return { turbine_id, error_codes, no_error_code, started_at, ended_at, problem, solution, parts };
 }
 
+export function isReportUnchanged(
+  report: Unconfirmed<Report> | undefined,
+  values: ReportFormValues,
+): boolean {
+  return (
+    report?.no_error_code === values.no_error_code && findChangedFields(report, values).length === 0
+  );
+}
+
 /** Combines one author's drafts and autosaves into one entry per report, newest first. */
 export function listUnfinishedReports(
   reports: readonly Unconfirmed<Report>[],
@@ -51,7 +60,7 @@ export function listUnfinishedReports(
   for (const autosave of autosaves) {
     // An app kill between saving a report and clearing its autosave leaves a redundant copy.
     const report = reports.find(({ id }) => id === autosave.reportId);
-    if (!report || findChangedFields(report, autosave.values).length > 0) {
+    if (!isReportUnchanged(report, autosave.values)) {
       const isAmendment = Boolean(report?.revision ?? autosave.baseRevision);
       unfinishedById.set(autosave.reportId, {
         ...autosave,

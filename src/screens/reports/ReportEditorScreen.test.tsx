@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import type { Report } from '../../api/generated';
 import { getReportAutosaveKey, toReportFormValues } from '../../domain/reportDrafts';
 import { reportScreens } from '../../navigation/groups/reports';
 import {
@@ -188,21 +189,52 @@ describe('unsaved input', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
-  it('is kept, with a warning, when the report has a newer revision', async () => {
-    const report = createTestReport({ revision: 2 });
-    const { runtime } = await renderRoute(
-      reportScreens,
-      { name: 'Tabs' },
+  it('is dropped once it equals the saved report again', async () => {
+    const report = createTestReport();
+    const { runtime } = await renderEditor(
+      { reportId: report.id },
       { records: { report: [report] } },
     );
-    await runtime.sessions.getWorkspace().autosaves.write(getReportAutosaveKey(report.id), {
+
+    await enterText('Solution applied', 'Typed by accident');
+    await enterText('Solution applied', report.solution);
+
+    expect(runtime.sessions.getWorkspace().autosaves.values.getValue().size).toBe(0);
+  });
+
+  async function openAmendmentInput(report: Report, options?: TestAppOptions) {
+    const app = await renderRoute(reportScreens, { name: 'Tabs' }, options);
+    await app.runtime.sessions.getWorkspace().autosaves.write(getReportAutosaveKey(report.id), {
       reportId: report.id,
       baseRevision: 1,
       values: { ...toReportFormValues(report), solution: 'My text' },
       savedAt: report.updated_at,
     });
-
+    app.server.refuse('GET /reports/*', { status: 404 });
     await pushRoute({ name: 'ReportEditor', params: { reportId: report.id } });
+    return app;
+  }
+
+  it('becomes a new report when the server no longer has the amended one', async () => {
+    const { server } = await openAmendmentInput(createTestReport());
+
+    await pressControl('Submit report');
+
+    expect(server.listRequests('POST /reports')).toMatchObject([{ body: { solution: 'My text' } }]);
+  });
+
+  it('asks for a turbine when its own is no longer accessible', async () => {
+    await openAmendmentInput(createTestReport({ turbine_id: 'turbine-of-lost-site' }));
+
+    await pressControl('Submit report');
+
+    expect(screen.getByRole('alert', { name: 'Choose a turbine' })).toBeOnTheScreen();
+  });
+
+  it('is kept, with a warning, when the report has a newer revision', async () => {
+    const report = createTestReport({ revision: 2 });
+
+    await openAmendmentInput(report, { records: { report: [report] } });
 
     expect(screen.getByText('This report changed after you started')).toBeOnTheScreen();
     expect(screen.getByLabelText('Solution applied')).toHaveDisplayValue('My text');

@@ -2,7 +2,11 @@ import { useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { useToast } from '../../components/ui/useToast';
-import { getReportAutosaveKey, type ReportAutosave } from '../../domain/reportDrafts';
+import {
+  getReportAutosaveKey,
+  isReportUnchanged,
+  type ReportAutosave,
+} from '../../domain/reportDrafts';
 import type { ReportFormValues } from '../../domain/reportValidation';
 import { toInstant } from '../../domain/siteTime';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -24,6 +28,10 @@ export function useReportAutosave(source: ReportSource, form: UseFormReturn<Repo
   const hasUnsavedInputRef = useRef(false);
 
   useOnFormInput(form, hasUnsavedAttachments, values => {
+    if (isReportUnchanged(report, values)) {
+      void clearInput();
+      return;
+    }
     hasUnsavedInputRef.current = true;
     void save({
       reportId,

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { describeError } from '../../api/errorMessages';
 import type { SubmissionStatus } from '../../api/generated';
+import { useErrorToast } from '../../components/sync/useErrorToast';
 import { useToast } from '../../components/ui/useToast';
 import { findChangedFields } from '../../domain/reportRevisions';
 import {
@@ -14,6 +14,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGetNow } from '../../hooks/useClock';
 import { useFieldCommands } from '../../hooks/useFieldCommands';
+import { useReferenceLookup } from '../../hooks/useReferenceData';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import { useReportAutosave } from './useReportAutosave';
 import type { ReportSource } from './useReportSource';
@@ -23,19 +24,23 @@ export function useReportForm(source: ReportSource) {
   const { mode, reportId, taskId, report } = source;
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const getNow = useGetNow();
   const isOnline = useIsOnline();
   const { saveReport } = useFieldCommands();
+  const { turbines } = useReferenceLookup();
   const requestedStatusRef = useRef<SubmissionStatus>('submitted');
 
   const form = useForm<ReportFormValues>({
     defaultValues: source.initialValues,
     // Focus would scroll past an earlier invalid field that is not a text input.
     shouldFocusError: false,
-    resolver: (...resolverArguments) => {
+    resolver: (values, ...resolverArguments) => {
       const isDraft = requestedStatusRef.current === 'draft';
       const schema = isDraft ? reportDraftSchema : createReportSubmissionSchema(getNow());
-      return zodResolver(schema)(...resolverArguments);
+      // Restored input can name a turbine of a site that the user has since lost.
+      const turbine_id = turbines.has(values.turbine_id) ? values.turbine_id : '';
+      return zodResolver(schema)({ ...values, turbine_id }, ...resolverArguments);
     },
   });
   const autosave = useReportAutosave(source, form);
@@ -70,7 +75,7 @@ export function useReportForm(source: ReportSource) {
         showToast(confirmation);
         navigation.goBack();
       } catch (error) {
-        showToast(describeError(error), { tone: 'danger' });
+        showError(error);
       }
     })();
   }

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { createId } from '../../domain/createId';
 import { toReportFormValues, type UnfinishedReport } from '../../domain/reportDrafts';
 import type { ReportFormValues } from '../../domain/reportValidation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGetNow } from '../../hooks/useClock';
 import { useRecord } from '../../hooks/useRecord';
 import { useCachedRecord } from '../../hooks/useRecords';
@@ -42,6 +43,7 @@ export function useReportSource({
   turbineId,
 }: ReportRoutes['ReportEditor'] = {}) {
   const [source, setSource] = useState<ReportSource>();
+  const navigation = useAppNavigation();
   const getNow = useGetNow();
   const task = useCachedRecord('task', taskId);
   const unfinishedReports = useUnfinishedReports();
@@ -58,7 +60,10 @@ export function useReportSource({
   const lookup = useRecord('report', source ? undefined : requiredId);
   const report = useCachedRecord('report', existingId);
 
-  if (!source && (report || !requiredId)) {
+  // An amendment outlives a report that was discarded, or lost in a database restore.
+  const isOrphanedInput = autosave !== undefined && lookup.status === 'not_found';
+
+  if (!source && (report || !requiredId || isOrphanedInput)) {
     const savedValues = autosave?.values ?? (report && toReportFormValues(report));
     setSource({
       mode: getEditorMode(report),
@@ -69,6 +74,14 @@ export function useReportSource({
       initialValues: savedValues ?? createDefaultReportValues(getNow(), task, turbineId),
     });
   }
+
+  // The biometric lock remounts the editor from its route, which must then name the stored input.
+  const storedId = unfinishedReports.find(other => other.reportId === source?.reportId)?.reportId;
+  useEffect(() => {
+    if (storedId && !reportId) {
+      navigation.setParams({ reportId: storedId });
+    }
+  }, [navigation, storedId, reportId]);
 
   return { source, lookup };
 }

@@ -6,10 +6,12 @@ import { Button } from '../../../components/ui/Button';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { useSessionActions } from '../../../hooks/useSession';
 import { useUnsyncedCount } from '../../../hooks/useSyncStatus';
+import { useUnfinishedReports } from '../../../hooks/useUnfinishedReports';
 
 export function SignOutButton() {
   const { signOut } = useSessionActions();
-  const unsyncedCount = useUnsyncedCount();
+  const unsavedReports = useUnfinishedReports().filter(report => report.kind !== 'draft');
+  const unsyncedCount = useUnsyncedCount() + unsavedReports.length;
   const showError = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
   return (

@@ -26,7 +26,7 @@ export function DiscardReportButton({ source: { mode, reportId }, clearAutosave 
       <DeleteButton
         label="Discard changes"
         question="Discard your changes?"
-        consequence="The report stays as it was last saved."
+        consequence="The text stays as it was last saved. Files you added stay attached."
         confirmLabel="Discard"
         confirmation="Changes discarded"
         onDelete={clearAutosave}
