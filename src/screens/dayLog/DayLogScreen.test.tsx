@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { DayLogEntry } from '../../api/generated';
 import { dayLogScreens } from '../../navigation/groups/dayLog';
@@ -99,6 +99,20 @@ describe('the day log', () => {
 
     expect(screen.getByText(/only on the day it was written/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /entry/ })).not.toBeOnTheScreen();
+  });
+
+  it('keeps yesterday’s entry read-only after its deletion was refused', async () => {
+    const { runtime, server } = await renderDayLog(
+      [{ id: 'entry', note: 'Torqued', date: '2026-03-09', created_at: '2026-03-09T23:50:00Z' }],
+      { isOnline: true },
+    );
+    server.refuse('DELETE /day-logs/*', { status: 422 });
+    await act(() => runtime.sessions.getWorkspace().commands.deleteDayLogEntry('entry'));
+
+    await pressControl('Monday 9 March');
+    await pressControl(/Torqued/);
+
+    expect(screen.queryByRole('button', { name: /(Edit|Save) entry/ })).not.toBeOnTheScreen();
   });
 
   it('requests a date before the cache from the server', async () => {

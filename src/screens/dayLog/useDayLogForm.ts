@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { describeError } from '../../api/errorMessages';
+import { useErrorToast } from '../../components/sync/useErrorToast';
 import { useToast } from '../../components/ui/useToast';
 import { createId } from '../../domain/createId';
 import { dayLogEntrySchema, type DayLogFormValues } from '../../domain/dayLog';
@@ -30,6 +30,7 @@ export interface DayLogFormOptions {
 export function useDayLogForm({ existingEntryId, defaultValues, autosave }: DayLogFormOptions) {
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const { saveDayLogEntry } = useFieldCommands();
   const { savedValue, save, clear } = autosave;
   const [entryId] = useState(() => existingEntryId ?? savedValue?.entryId ?? createId());
@@ -56,7 +57,7 @@ export function useDayLogForm({ existingEntryId, defaultValues, autosave }: DayL
       showToast(existingEntryId ? 'Entry saved' : 'Entry added');
       navigation.goBack();
     } catch (error) {
-      showToast(describeError(error), { tone: 'danger' });
+      showError(error);
     }
   });
 

@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen, within } from '@testing-library/react-nati
 import { ScrollView } from 'react-native';
 import type { ChecklistTemplate } from '../../api/generated';
 import * as appTextModule from '../../components/ui/AppText';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useHasJustChanged';
 import { inspectionScreens } from '../../navigation/groups/inspections';
 import { createNumberedTemplate } from '../../testing/checklistFixtures';
 import {
@@ -140,6 +141,19 @@ describe('a reading', () => {
 
     expect(screen.getByText('Last time 2.6 bar · 14 Jan')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['keeps an optional item’s answer after a double tap', 0, true],
+  ['clears an optional item’s answer on a later tap', DOUBLE_TAP_INTERVAL_MS, false],
+])('%s', async (_name, intervalMs, isChecked) => {
+  const { services } = await renderRun(createNumberedTemplate(1, { required: false }));
+  await answerItem(1, 'Fail');
+  await act(async () => services.clock.advanceBy(intervalMs));
+
+  await answerItem(1, 'Fail');
+
+  expect(getItem(1).getByRole('radio', { name: 'Fail', checked: isChecked })).toBeOnTheScreen();
 });
 
 it('does not say "Saved" when storage fails', async () => {

@@ -1,6 +1,5 @@
+import { useHasRefusedSave } from '../../hooks/useHasRefusedSave';
 import { useCurrentUser } from '../../hooks/useSession';
-import { useAppSelector } from '../../hooks/useRuntime';
-import { selectRecordItems } from '../../redux/outbox/selectors';
 import type { LocalInspection } from '../../redux/records/types';
 
 /**
@@ -9,10 +8,6 @@ import type { LocalInspection } from '../../redux/records/types';
  */
 export function useCanEditInspection(inspection: LocalInspection): boolean {
   const isInspector = useCurrentUser().id === inspection.inspector_id;
-  const isSubmissionRefused = useAppSelector(state =>
-    selectRecordItems(state, inspection.id).some(
-      item => item.status === 'refused' && item.operation !== 'reviewInspection',
-    ),
-  );
-  return isInspector && (inspection.status === 'draft' || isSubmissionRefused);
+  const hasRefusedSave = useHasRefusedSave(inspection.id);
+  return isInspector && (inspection.status === 'draft' || hasRefusedSave);
 }

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Task } from '../../api/generated';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useHasJustChanged';
 import { taskScreens } from '../../navigation/groups/tasks';
 import {
   createTestPerson,
@@ -40,6 +41,32 @@ describe('TaskDetailScreen', () => {
     expect(server.listRequests(TRANSITION_ROUTE)).toMatchObject([
       { body: { to_status: expectedStatus, version: 3 } },
     ]);
+  });
+
+  describe('after Resume on a task that has its report', () => {
+    async function resumeTask() {
+      const records = { report: [createTestReport({ task_id: TASK_ID })] };
+      const app = await renderTask({ status: 'paused' }, { records, isOnline: false });
+      await pressControl('Resume');
+      return app;
+    }
+
+    it('ignores the second tap of a double tap, which lands on Complete', async () => {
+      const { store } = await resumeTask();
+
+      await pressControl('Complete');
+
+      expect(store.getState().outbox).toHaveLength(1);
+    });
+
+    it('accepts a later tap on Complete', async () => {
+      const { store, services } = await resumeTask();
+      await act(async () => services.clock.advanceBy(DOUBLE_TAP_INTERVAL_MS));
+
+      await pressControl('Complete');
+
+      expect(store.getState().outbox[1]?.payload).toMatchObject({ to_status: 'completed' });
+    });
   });
 
   it('does not decline without a reason', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { taskScreens } from '../../navigation/groups/tasks';
 import {
@@ -144,5 +144,48 @@ describe('TaskEditorScreen', () => {
     expect(server.listRequests('PUT /tasks/*')).toMatchObject([
       { body: { title: 'Replace both yaw motors', priority: 'urgent', version: 2 } },
     ]);
+  });
+
+  it('queues nothing for an unchanged task, whose new version would conflict with offline work', async () => {
+    const task = createTestTask();
+    const { store } = await renderEditor({ taskId: task.id }, { records: { task: [task] } });
+
+    await pressControl('Save changes');
+
+    expect(store.getState().outbox).toEqual([]);
+  });
+
+  it('closes after a save that follows a failed autosave', async () => {
+    const { services } = await renderEditor({ turbineId: TEST_TURBINE_ID });
+    services.keyValueStore.writeError = new Error('disk full');
+    await enterText('Title', 'Grease the yaw ring');
+    services.keyValueStore.writeError = null;
+    const slowWrite = new Promise<void>(resolve => services.clock.setTimeout(resolve, 20));
+    jest.spyOn(services.keyValueStore, 'setMany').mockReturnValueOnce(slowWrite);
+
+    // `pressControl` would wait for the write.
+    await act(
+      async () => void fireEvent.press(screen.getByRole('button', { name: 'Create task' })),
+    );
+    await act(async () => services.clock.advanceBy(20));
+
+    expect(screen.queryByLabelText('Title', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('names the cause when the task was refused', async () => {
+    const { server, store } = await renderEditor({ turbineId: TEST_TURBINE_ID });
+    server.refuse('POST /tasks', {
+      status: 422,
+      errors: [{ field: 'assignee_id', code: 'unavailable' }],
+    });
+    await enterText('Title', 'Grease the yaw ring');
+    await pressControl('Create task');
+
+    await pushRoute({
+      name: 'TaskEditor',
+      params: { taskId: store.getState().outbox[0]?.recordId },
+    });
+
+    expect(await screen.findByText(/^Assignee: This person is inactive/)).toBeOnTheScreen();
   });
 });

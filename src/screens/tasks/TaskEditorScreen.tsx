@@ -5,6 +5,7 @@ import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { ScrollPage } from '../../components/ui/ScrollPage';
 import { isFinalStatus } from '../../domain/taskTransitions';
 import { useAutosave } from '../../hooks/useAutosave';
+import { useHasRefusedSave } from '../../hooks/useHasRefusedSave';
 import { useRecord } from '../../hooks/useRecord';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,6 +18,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   const user = useCurrentUser();
   const taskResult = useRecord('task', taskId);
   const task = taskResult.record;
+  const isCorrection = useHasRefusedSave(taskId);
   const { finding, inspectionResult } = useSourceFinding(sourceInspectionId, sourceItemKey);
   const autosave = useAutosave<Partial<TaskFormValues>>(
     ['task', taskId, turbineId, sourceInspectionId, sourceItemKey].join('/'),
@@ -30,8 +32,6 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   }
 
   function renderPlaceholder() {
-    // Whoever wrote a change that the server refused must be able to correct it.
-    const isCorrection = task?.syncState === 'failed';
     if (!isCorrection && user.role !== 'supervisor' && !finding) {
       return <AccessDeniedState message="Only supervisors create and edit tasks." />;
     }

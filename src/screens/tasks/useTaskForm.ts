@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Id } from '../../api/generated';
@@ -12,6 +12,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Autosave } from '../../hooks/useAutosave';
 import { useNow } from '../../hooks/useClock';
 import { useFieldCommands } from '../../hooks/useFieldCommands';
+import { useHasRefusedSave } from '../../hooks/useHasRefusedSave';
+import { useOnFormInput } from '../../hooks/useOnFormInput';
 import { useCachedRecord } from '../../hooks/useRecords';
 import { useSiteTimezone } from '../../hooks/useReferenceData';
 import { useIsOnline } from '../../hooks/useSyncStatus';
@@ -25,6 +27,8 @@ import {
   type TaskFormValues,
 } from './taskForm';
 import type { SourceFinding } from './useSourceFinding';
+
+const OFFLINE_CONFIRMATION = 'Task saved. It sends when you have signal.';
 
 export interface TaskFormSource {
   /** The task to edit, as it is now. Without it the form creates a task. */
@@ -47,6 +51,7 @@ export function useTaskForm({ task, turbineId, finding, autosave }: TaskFormSour
   const initialSiteId = useCachedRecord('turbine', finding?.turbineId ?? turbineId)?.site_id;
   const today = getSiteDate(useNow(), useSiteTimezone(initialSiteId));
 
+  const hasRefusedSave = useHasRefusedSave(task?.id);
   const [newTaskId] = useState(createId);
   const [baseValues] = useState(() =>
     task ? getTaskValues(task) : getNewTaskValues(today, turbineId, finding),
@@ -56,15 +61,7 @@ export function useTaskForm({ task, turbineId, finding, autosave }: TaskFormSour
     resolver: zodResolver(taskFormSchema),
   });
 
-  const { save: saveChanges } = autosave;
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => void saveChanges(pickChangedValues(values, baseValues)),
-      }),
-    [form, saveChanges, baseValues],
-  );
+  useOnFormInput(form, false, values => void autosave.save(pickChangedValues(values, baseValues)));
 
   /** Returns the confirmation to show. */
   async function storeTask(values: TaskFormValues): Promise<string> {
@@ -72,9 +69,12 @@ export function useTaskForm({ task, turbineId, finding, autosave }: TaskFormSour
     if (task) {
       // Fields that the user left alone keep what someone else has saved since the form opened.
       const changes = pickChangedValues(values, baseValues);
+      if (Object.keys(changes).length === 0 && !hasRefusedSave) {
+        return 'No changes';
+      }
       const fields = toTaskFields({ ...getTaskValues(task), ...changes });
       await updateTask(task, fields, 'assignment' in changes ? assignment : undefined);
-      return 'Task updated';
+      return isOnline ? 'Task updated' : OFFLINE_CONFIRMATION;
     }
     await createTask({
       ...toTaskFields(values),
@@ -83,6 +83,9 @@ export function useTaskForm({ task, turbineId, finding, autosave }: TaskFormSour
       source_inspection_id: finding?.inspectionId,
       source_item_key: finding?.itemKey,
     });
+    if (!isOnline) {
+      return OFFLINE_CONFIRMATION;
+    }
     return values.assignment ? 'Task dispatched' : 'Task created';
   }
 
@@ -90,7 +93,7 @@ export function useTaskForm({ task, turbineId, finding, autosave }: TaskFormSour
     try {
       const confirmation = await storeTask(values);
       await autosave.clear();
-      showToast(isOnline ? confirmation : 'Task saved. It sends when you have signal.');
+      showToast(confirmation);
       navigation.goBack();
     } catch (error) {
       showError(error);

@@ -7,10 +7,12 @@ import { Card } from '../../../components/ui/Card';
 import { ChoiceGroup } from '../../../components/ui/ChoiceGroup';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useAttachments } from '../../../hooks/useAttachments';
+import { useServices } from '../../../services/ServicesContext';
 import { itemResultAppearances, listAppearanceOptions } from '../../../theme/appearances';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/metrics';
 import { AnsweredBy } from '../components/AnsweredBy';
+import { applyResultTap } from './answer';
 import { FindingFields } from './FindingFields';
 import { ReadingField } from './ReadingField';
 import { useRunValue, type RunProps } from './useRunValue';
@@ -27,6 +29,7 @@ interface Props extends RunProps {
  */
 export const ItemCard = memo(function ItemCard({ store, item }: Props) {
   const styles = useStyles();
+  const { clock } = useServices();
   const answer = useRunValue(store, () => store.getAnswer(item.key));
   const errorCode = useRunValue(store, () => store.getVisibleError(item));
   const isTarget = useRunValue(store, () => store.targetKey === item.key);
@@ -39,12 +42,9 @@ export const ItemCard = memo(function ItemCard({ store, item }: Props) {
     answer && (answer.isFindingOpen || answer.result === 'fail' || attachmentCount > 0);
 
   function chooseResult(tappedResult: ItemResult) {
-    // A second tap clears only an optional item; gloves make accidental double taps common.
-    const result =
-      !item.required && answer?.chosenResult === tappedResult && answer.result === tappedResult
-        ? undefined
-        : tappedResult;
-    store.updateAnswer(item.key, current => ({ ...current, result, chosenResult: result }));
+    store.updateAnswer(item.key, current =>
+      applyResultTap(current, item, tappedResult, clock.now()),
+    );
   }
 
   return (

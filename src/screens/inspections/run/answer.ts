@@ -12,6 +12,7 @@ import {
   isOutOfRange,
   parseReading,
 } from '../../../domain/readings';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../hooks/useHasJustChanged';
 
 /** One item's input, as the inspector typed it. */
 export interface Answer {
@@ -19,6 +20,8 @@ export interface Answer {
   result?: ItemResult;
   /** The result that the inspector tapped, restored when a reading returns within its limits. */
   chosenResult?: ItemResult;
+  /** When the inspector last tapped a result. It is not stored. */
+  tappedAtMs?: number;
   note: string;
   readingText: string;
   /** Whether the note and attachments show even without a Fail. It is not stored. */
@@ -49,6 +52,19 @@ export function toResultInput(itemKey: string, answer: Answer): InspectionResult
     note: answer.note.trim() || undefined,
     reading: parseReading(answer.readingText),
   };
+}
+
+/** Tapping the chosen result clears an optional item, except as the second half of a double tap. */
+export function applyResultTap(
+  answer: Answer,
+  item: ChecklistItem,
+  tappedResult: ItemResult,
+  tappedAtMs: number,
+): Answer {
+  const isChosen = answer.chosenResult === tappedResult && answer.result === tappedResult;
+  const isDoubleTap = tappedAtMs - (answer.tappedAtMs ?? 0) < DOUBLE_TAP_INTERVAL_MS;
+  const result = isChosen && !item.required && !isDoubleTap ? undefined : tappedResult;
+  return { ...answer, result, chosenResult: result, tappedAtMs };
 }
 
 /** A reading out of range preselects Fail. Typing "180" passes through "1", so that is reversible. */

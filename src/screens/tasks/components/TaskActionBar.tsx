@@ -9,6 +9,7 @@ import { Button } from '../../../components/ui/Button';
 import { isAssignedTo } from '../../../domain/taskTransitions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFieldCommands } from '../../../hooks/useFieldCommands';
+import { useHasJustChanged } from '../../../hooks/useHasJustChanged';
 import { useTaskRecords } from '../../../hooks/useRecords';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { useNextWorkAction } from '../useNextWorkAction';
@@ -23,6 +24,8 @@ export function TaskActionBar({ task, onOpenSheet }: TaskControlProps) {
   const workAction = useNextWorkAction(task);
   const { transitionTask } = useFieldCommands();
   const showError = useErrorToast();
+  // Each action takes the previous one's position, and no transition can be undone.
+  const disabled = useHasJustChanged(task.status);
 
   const changeStatus = (status: TaskStatus) => transitionTask(task, status).catch(showError);
   const completeTask = () =>
@@ -43,6 +46,7 @@ export function TaskActionBar({ task, onOpenSheet }: TaskControlProps) {
           <Button
             label={task.status === 'paused' ? 'Resume' : 'Start'}
             icon={Play}
+            disabled={disabled}
             onPress={() => changeStatus('in_progress')}
           />
         </ActionBar>
@@ -54,9 +58,10 @@ export function TaskActionBar({ task, onOpenSheet }: TaskControlProps) {
             variant={workAction ? 'secondary' : 'primary'}
             label="Complete"
             icon={workAction ? undefined : Check}
+            disabled={disabled}
             onPress={completeTask}
           />
-          {workAction && <Button {...workAction} />}
+          {workAction && <Button {...workAction} disabled={disabled} />}
         </ActionBar>
       );
     default:

@@ -3,11 +3,13 @@ import { useWatch } from 'react-hook-form';
 
 import { AutosaveFailureGuard } from '../../../components/AutosaveFailureGuard';
 import { DeleteButton } from '../../../components/DeleteButton';
+import { SyncFailureBanner } from '../../../components/SyncFailureBanner';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Banner } from '../../../components/ui/Banner';
 import { BarHeader } from '../../../components/ui/BarHeader';
 import { Button } from '../../../components/ui/Button';
 import { ScrollPage } from '../../../components/ui/ScrollPage';
+import { useHasRefusedSave } from '../../../hooks/useHasRefusedSave';
 import { useTaskForm, type TaskFormSource } from '../useTaskForm';
 import { TaskDetailFields } from './TaskDetailFields';
 import { TaskDispatchFields } from './TaskDispatchFields';
@@ -27,6 +29,7 @@ export function TaskForm(source: TaskFormSource) {
   const { form, submitTask } = useTaskForm(source);
   const { isDirty, isSubmitting, isSubmitSuccessful, submitCount } = form.formState;
   const assignment = useWatch({ control: form.control, name: 'assignment' });
+  const hasRefusedSave = useHasRefusedSave(task?.id);
   const [openedVersion] = useState(task?.version);
 
   const labels = getLabels(source, assignment !== '');
@@ -57,7 +60,8 @@ export function TaskForm(source: TaskFormSource) {
         </ActionBar>
       }
     >
-      {autosave.error && <AutosaveFailureGuard />}
+      {autosave.error && !isSubmitting && <AutosaveFailureGuard />}
+      {task && hasRefusedSave && <SyncFailureBanner recordId={task.id} />}
       {isRestored && <Banner message="Picked up where you left off." />}
       {isChangedElsewhere && (
         <Banner
