@@ -90,6 +90,7 @@ const MESSAGES: Record<string, string> = {
   'new_password:too_short': 'Use at least 10 characters.',
   'assignee_id:unavailable': 'This person is inactive or does not work at this site.',
   'template_version_id:unavailable': 'This version is not published.',
+  'task_id:unavailable': 'It no longer exists. Save again to send this without its task.',
   'source_inspection_id:unavailable': 'Submit the inspection first.',
   'error_codes:required': 'Add a code or choose "No code".',
   'error_codes:invalid': 'Use up to 20 letters, digits, "-" or "_".',

@@ -41,7 +41,7 @@ export class SyncEngine {
     private readonly pastFixes: PastFixPuller,
   ) {
     this.signals = new SignalConnection(context.services);
-    this.sender = new OutboxSender(context, outbox, cache, {
+    this.sender = new OutboxSender(context, outbox, cache, uploads, {
       onRetryDue: () => void this.requestPass(),
       onItemFailed: () => (this.isFullPullRequested = true),
     });
@@ -139,8 +139,9 @@ export class SyncEngine {
       await this.sender.requeueNetworkFailures();
       await this.uploads.requeueNetworkFailures();
     }
-    await this.uploads.sendRemovals(signal);
     await this.sender.sendPendingItems(signal);
+    // A removal that fails stays queued for the next pass.
+    await this.uploads.sendRemovals(signal).catch(() => undefined);
   }
 
   private async pullChanges(signal: AbortSignal): Promise<void> {

@@ -11,7 +11,7 @@ export function isCreate(item: OutboxItem): boolean {
   return OPERATIONS[item.operation].op === 'create';
 }
 
-function isSubmission({ payload }: OutboxItem): boolean {
+export function isSubmission({ payload }: OutboxItem): boolean {
   return 'status' in payload && payload.status === 'submitted';
 }
 

@@ -1,10 +1,10 @@
 import type { Attachment } from '../../api/generated';
 import type { AttachmentOwner } from '../../domain/attachments';
-import { selectConfirmedRecord } from '../records/selectors';
+import { selectConfirmedRecord, selectRecord } from '../records/selectors';
 import type { RootState } from '../store';
-import type { AttachmentItem } from './slice';
+import type { AttachmentItem, Upload } from './slice';
 
-/** Returns undefined until the server has the owner, which an upload waits for. */
+/** Returns undefined unless the cache has the owner as the server sent it. */
 export function selectConfirmedOwner(
   state: RootState,
   { type, id, recordId }: AttachmentOwner,
@@ -12,6 +12,29 @@ export function selectConfirmedOwner(
   return type === 'inspection_item'
     ? selectConfirmedRecord(state, 'inspection', recordId)?.results.find(item => item.id === id)
     : selectConfirmedRecord(state, type, recordId);
+}
+
+/** Whether the owner is in the cache or the outbox. */
+export function selectIsOwnerSaved(
+  state: RootState,
+  { type, id, recordId }: AttachmentOwner,
+): boolean {
+  const owner =
+    type === 'inspection_item'
+      ? selectRecord(state, 'inspection', recordId)?.results.find(item => item.id === id)
+      : selectRecord(state, type, recordId);
+  return owner !== undefined;
+}
+
+/**
+ * An upload waits for an unsaved form and for unsent writes. It does not wait for an owner that has
+ * left the cache, because only the server can tell whether that one still exists.
+ */
+export function selectIsAwaitingOwner(state: RootState, { owner, isOwnerSaved }: Upload): boolean {
+  return (
+    !selectConfirmedOwner(state, owner) &&
+    (!isOwnerSaved || state.outbox.some(item => item.recordId === owner.recordId))
+  );
 }
 
 function toAttachmentItem({ id, kind, file_name, mime, size_bytes }: Attachment): AttachmentItem {

@@ -20,6 +20,8 @@ export interface AttachmentItem {
 export interface Upload extends AttachmentItem {
   status: 'pending' | 'failed';
   owner: AttachmentOwner;
+  /** False while the owner is only an unsaved form. */
+  isOwnerSaved: boolean;
   queueIndex: number;
   attemptCount: number;
 }
@@ -30,9 +32,11 @@ interface UploadsState {
   uploaded: Attachment[];
   /** Hidden, whether or not the server has removed them yet. */
   removedIds: string[];
+  /** Why the server refused a removal, by attachment ID. */
+  removalErrors: Record<string, ApiError>;
 }
 
-const initialState: UploadsState = { queue: [], uploaded: [], removedIds: [] };
+const initialState: UploadsState = { queue: [], uploaded: [], removedIds: [], removalErrors: {} };
 
 export const uploadsSlice = createSlice({
   name: 'uploads',
@@ -60,9 +64,14 @@ export const uploadsSlice = createSlice({
     },
     removalsStored(state, action: PayloadAction<string[]>) {
       state.removedIds.push(...action.payload);
+      action.payload.forEach(id => delete state.removalErrors[id]);
     },
-    removalRefused(state, action: PayloadAction<string>) {
-      state.removedIds = state.removedIds.filter(id => id !== action.payload);
+    removalRefused(state, { payload }: PayloadAction<{ id: string; error: ApiError }>) {
+      state.removedIds = state.removedIds.filter(id => id !== payload.id);
+      state.removalErrors[payload.id] = payload.error;
+    },
+    removalErrorDismissed(state, action: PayloadAction<string>) {
+      delete state.removalErrors[action.payload];
     },
   },
   selectors: { selectUploads: state => state.queue },
@@ -76,4 +85,5 @@ export const {
   uploadDeleted,
   removalsStored,
   removalRefused,
+  removalErrorDismissed,
 } = uploadsSlice.actions;

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { summarizeReport } from '../../domain/historyItems';
-import { createTestReport } from '../../testing/factories';
+import { createTestReferenceData, createTestReport, createTestUser } from '../../testing/factories';
 import {
   FakeApiServer,
   createProblemResponse,
@@ -101,5 +101,17 @@ describe('HistoryScreen', () => {
     await pressControl('Try again');
 
     expect(await screen.findByText('Old fault')).toBeOnTheScreen();
+  });
+
+  it('drops the server’s results for a site that the user has lost', async () => {
+    const { server, runtime } = await renderHistory(() => createPage('Blade erosion'));
+    await screen.findByText('Blade erosion');
+    const user = createTestUser({ site_ids: ['other-site'] });
+    server.respond('GET /reference-data', createTestReferenceData({ user }));
+    server.respond('GET /history', { items: [], next_cursor: null });
+
+    await act(() => runtime.sessions.getWorkspace().engine.synchronize());
+
+    await waitFor(() => expect(screen.queryByText('Blade erosion')).not.toBeOnTheScreen());
   });
 });

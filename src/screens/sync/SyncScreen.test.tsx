@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { reportScreens } from '../../navigation/groups/reports';
 import { syncScreens } from '../../navigation/groups/sync';
+import { navigationRef } from '../../navigation/navigationRef';
 import { createTestChangePage, createTestTask } from '../../testing/factories';
 import { renderRoute } from '../../testing/renderRoute';
 import { confirmReport, createReportInput } from '../../testing/SyncTestApp';
@@ -9,7 +11,10 @@ const task = createTestTask({ status: 'in_progress' });
 
 async function renderSyncScreen(isOnline = true) {
   const app = await renderRoute(
-    syncScreens,
+    <>
+      {syncScreens}
+      {reportScreens}
+    </>,
     { name: 'Sync' },
     { records: { task: [task] }, isOnline },
   );
@@ -85,4 +90,44 @@ test('"Apply again" sends a conflicting change with the task’s new version', a
 
   await screen.findByText('Everything is synced');
   expect(server.listRequests('POST /tasks/*/events').at(-1)?.body).toMatchObject({ version: 7 });
+});
+
+test('offers no Edit for a technician’s pending follow-up, which only a supervisor can edit', async () => {
+  const { commands } = await renderSyncScreen(false);
+  await act(() => commands.createTask(createTestTask({ assignee_id: undefined })));
+
+  await pressControl('Actions for New task');
+
+  expect(screen.queryByText('Edit')).toBeNull();
+});
+
+describe('a file of an unsaved report', () => {
+  async function renderQueuedFile() {
+    const app = await renderSyncScreen();
+    const owner = { type: 'report', id: 'unsaved', recordId: 'unsaved' } as const;
+    const file = app.services.fileStorage.createTemporaryFile({ content: 'flange' });
+    await act(() => app.runtime.sessions.getWorkspace().uploads.add(owner, 'photo', file));
+    return app;
+  }
+
+  test('leads to the form that it waits for', async () => {
+    await renderQueuedFile();
+
+    await pressControl(/^Photo for report/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'ReportEditor',
+      params: { reportId: 'unsaved' },
+    });
+  });
+
+  test('can be shared', async () => {
+    const { services } = await renderQueuedFile();
+    const shareFile = jest.spyOn(services.sharing, 'shareFile');
+
+    await pressControl('Actions for Photo for report');
+    await pressControl('Share');
+
+    expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'photo.jpg' }));
+  });
 });

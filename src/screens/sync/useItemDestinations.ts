@@ -1,12 +1,32 @@
-import type { RecordType } from '../../api/generated';
+import type { RecordType, Site, User } from '../../api/generated';
+import { isEntryEditable } from '../../domain/dayLog';
+import { canManageTask } from '../../domain/taskTransitions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useClock';
 import { useCachedRecord } from '../../hooks/useRecords';
 import { useSite } from '../../hooks/useReferenceData';
+import { useCurrentUser } from '../../hooks/useSession';
 import { OPERATIONS, type Operation, type OutboxItem } from '../../redux/outbox/types';
+import type { LocalRecords } from '../../redux/records/types';
 
 interface ItemDestinations {
   openRecord?: () => void;
   editRecord?: () => void;
+}
+
+function isRecordEditable(
+  record: LocalRecords[RecordType],
+  user: User,
+  site: Site,
+  nowMs: number,
+): boolean {
+  if ('results' in record) {
+    return record.status === 'draft';
+  }
+  if ('category' in record) {
+    return isEntryEditable(record, site.timezone, nowMs);
+  }
+  return 'version' in record ? canManageTask(record, user) : true;
 }
 
 /** Where an item leads. It leads nowhere once its record is deleted or its site is lost. */
@@ -16,6 +36,8 @@ export function useItemDestinations(item: OutboxItem): ItemDestinations {
   const { entity } = OPERATIONS[operation];
   const record = useCachedRecord(entity, recordId);
   const site = useSite(item.siteId);
+  const user = useCurrentUser();
+  const nowMs = useNow();
   if (!record || !site) {
     return {};
   }
@@ -42,6 +64,6 @@ export function useItemDestinations(item: OutboxItem): ItemDestinations {
     createDayLogEntry: editDayLogEntry,
     updateDayLogEntry: editDayLogEntry,
   };
-  const isImmutable = 'results' in record && record.status === 'submitted';
-  return { openRecord: openers[entity], editRecord: isImmutable ? undefined : editors[operation] };
+  const canEdit = item.status === 'refused' || isRecordEditable(record, user, site, nowMs);
+  return { openRecord: openers[entity], editRecord: canEdit ? editors[operation] : undefined };
 }

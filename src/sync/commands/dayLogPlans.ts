@@ -17,8 +17,11 @@ export function planDayLogSave(context: PlanContext, input: DayLogEntryCreate): 
   const replacedItems = listSupersededSaves(
     listItemsOf(context.state, id, ['createDayLogEntry', 'updateDayLogEntry']),
   );
+  // The server accepts an edit only on the entry's day, which a correction can come after.
+  const refusedEdit =
+    replacedItems[0]?.operation === 'updateDayLogEntry' ? replacedItems[0] : undefined;
   const item = buildItem(
-    context,
+    { ...context, occurredAt: refusedEdit?.occurredAt ?? context.occurredAt },
     { ...input, summary: note },
     isCreated(context.state, 'day_log', id, replacedItems)
       ? { operation: 'updateDayLogEntry', payload: fields }

@@ -98,3 +98,21 @@ describe('after a queued submission', () => {
     });
   });
 });
+
+test('later answers drop the link to a task that the server does not have', async () => {
+  const app = await SyncTestApp.start();
+  app.server.refuse('POST /inspections', {
+    status: 422,
+    errors: [{ field: 'task_id', code: 'unavailable' }],
+  });
+  const saveAnswer = (itemKey: string) =>
+    app.commands.saveInspection({ ...createAnswer(itemKey), task_id: 'lost-in-restore' });
+  await saveAnswer('oil');
+  await app.waitUntilBlocked();
+  await app.setOnline(false);
+
+  await saveAnswer('pads');
+  await saveAnswer('hoist');
+
+  expect(app.state.outbox).toMatchObject([{ status: 'pending', payload: { task_id: undefined } }]);
+});

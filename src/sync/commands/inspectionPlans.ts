@@ -5,6 +5,7 @@ import { selectReferenceLookup } from '../../redux/referenceData/selectors';
 import {
   buildItem,
   isCreated,
+  isTaskLinkRefused,
   listItemsOf,
   listSupersededSaves,
   planAppend,
@@ -65,10 +66,17 @@ function isRepeatedSubmission({ state }: PlanContext, input: InspectionCreate): 
   return JSON.stringify(mergeAnswers(answers, input.results)) === JSON.stringify(answers);
 }
 
+/** An open run keeps passing its `task_id`, also after a correction has dropped it. */
+function isUnlinkedCreate(save: InspectionSave): boolean {
+  return (
+    save.operation === 'createInspection' && (!save.payload.task_id || isTaskLinkRefused(save))
+  );
+}
+
 /** `input.results` needs only the answers that changed. */
 export function planInspectionSave(context: PlanContext, input: InspectionCreate): OutboxChange {
   const { state } = context;
-  const { id, turbine_id, task_id, template_version_id, started_at, status } = input;
+  const { id, turbine_id, template_version_id, started_at, status } = input;
   const saves = listItemsOf(state, id, ['createInspection', 'updateInspection']);
   const replacedItems = listReplacedSaves(saves, input);
   if (replacedItems.length === 0 && isRepeatedSubmission(context, input)) {
@@ -77,6 +85,7 @@ export function planInspectionSave(context: PlanContext, input: InspectionCreate
 
   const earlierAnswers = replacedItems.flatMap(item => item.payload.results);
   const results = mergeAnswers(earlierAnswers, input.results);
+  const task_id = replacedItems.some(isUnlinkedCreate) ? undefined : input.task_id;
   const write: OutboxWrite = isCreated(state, 'inspection', id, replacedItems)
     ? { operation: 'updateInspection', payload: { status, results } }
     : {

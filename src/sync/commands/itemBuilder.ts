@@ -83,7 +83,10 @@ export function planAppend(
 }
 
 /** Puts `item` at the queue index of the first of `replacedItems`, under its own new key. */
-export function planReplacement(item: OutboxItem, replacedItems: OutboxItem[]): OutboxChange {
+export function planReplacement(
+  item: OutboxItem,
+  replacedItems: OutboxItem[],
+): Required<OutboxChange> {
   const queueIndex = replacedItems[0]?.queueIndex ?? item.queueIndex;
   return { storedItems: [{ ...item, queueIndex }], removedItems: replacedItems };
 }
@@ -110,6 +113,11 @@ function isUnsentDraft({ wasSent, payload }: OutboxItem): boolean {
 export function listSupersededSaves<TItem extends OutboxItem>(saves: TItem[]): TItem[] {
   const firstIndex = saves.findIndex(item => item.status === 'refused');
   return firstIndex >= 0 ? saves.slice(firstIndex) : saves.slice(-1).filter(isUnsentDraft);
+}
+
+/** A database restore can remove a task. The work is then sent without its link. */
+export function isTaskLinkRefused({ lastError }: OutboxItem): boolean {
+  return getProblem(lastError)?.errors?.some(({ field }) => field === 'task_id') ?? false;
 }
 
 /** Whether the server has the record, or will have it once the items that remain are sent. */

@@ -1,5 +1,5 @@
 import { createTestReport } from '../../testing/factories';
-import { createReportInput, SyncTestApp } from '../../testing/SyncTestApp';
+import { confirmReport, createReportInput, SyncTestApp } from '../../testing/SyncTestApp';
 
 test('a draft save replaces the never-attempted one', async () => {
   const app = await SyncTestApp.start({ isOnline: false });
@@ -107,4 +107,63 @@ test('deleting a draft that the server may have queues a delete behind its creat
 
   expect(app.state.outbox.map(item => item.operation)).toEqual(['createReport', 'deleteReport']);
   expect(app.listRecords('report')).toEqual([]);
+});
+
+describe('saving a report that ran out of attempts', () => {
+  const input = createReportInput();
+
+  async function startWithFailedSubmission(): Promise<SyncTestApp> {
+    const app = await SyncTestApp.start();
+    await app.commands.saveReport(input);
+    await app.exhaustAttempts();
+    app.server.respond('* /reports*', confirmReport);
+    app.server.requests.length = 0;
+    return app;
+  }
+
+  test('sends it again, without an amendment, when nothing changed', async () => {
+    const app = await startWithFailedSubmission();
+
+    await app.commands.saveReport({ ...input, revision: 1 });
+    await app.waitUntilBlocked();
+
+    expect(app.listWrites()).toMatchObject([{ method: 'POST' }]);
+  });
+
+  test('sends it again before the change', async () => {
+    const app = await startWithFailedSubmission();
+
+    await app.commands.saveReport({ ...input, revision: 1, solution: 'Second' });
+    await app.waitUntilBlocked();
+
+    expect(app.listWrites()).toMatchObject([{ method: 'POST' }, { body: { solution: 'Second' } }]);
+  });
+});
+
+test('a correction drops the link to a task that the server does not have', async () => {
+  const app = await SyncTestApp.start();
+  app.server.refuse('POST /reports', {
+    status: 422,
+    errors: [{ field: 'task_id', code: 'unavailable' }],
+  });
+  const input = createReportInput({ task_id: 'lost-in-restore' });
+  await app.commands.saveReport(input);
+  await app.waitUntilBlocked();
+
+  await app.commands.saveReport(input);
+  await app.waitUntilBlocked();
+
+  expect(app.listWrites()[1]?.body).not.toHaveProperty('task_id');
+});
+
+test('an amendment replaces the refused deletion that would block it', async () => {
+  const report = createTestReport();
+  const app = await SyncTestApp.start({ records: { report: [report] } });
+  app.server.refuse('DELETE /reports/*', { status: 409, code: 'already_submitted' });
+  await app.commands.deleteReport(report.id);
+  await app.waitUntilBlocked();
+
+  await app.commands.saveReport({ ...report, solution: 'Second' });
+
+  expect(app.state.outbox).toMatchObject([{ operation: 'updateReport', status: 'pending' }]);
 });

@@ -3,9 +3,11 @@ import { pickReportContent } from '../../redux/outbox/reportOverlay';
 import type { OutboxChange, OutboxWrite } from '../../redux/outbox/types';
 import { selectConfirmedRecord, selectRecord } from '../../redux/records/selectors';
 import type { LocalReport } from '../../redux/records/types';
+import { resetAttempts } from '../outbox/failurePlans';
 import {
   buildItem,
   isCreated,
+  isTaskLinkRefused,
   listItemsOf,
   listSupersededSaves,
   planAppend,
@@ -26,11 +28,10 @@ function getTarget({ state }: PlanContext, reportId: string): WriteTarget {
   return { ...report, summary: report.problem };
 }
 
-/** A second tap on Submit must not become an amendment. */
+/** A second tap on Submit, or "Send again" without a change, must not become an amendment. */
 function isRepeatedSubmission(report: LocalReport | undefined, input: ReportInput): boolean {
   return (
     report?.status === 'submitted' &&
-    (input.revision ?? 0) < report.revision &&
     JSON.stringify(pickReportContent(report)) === JSON.stringify(pickReportContent(input))
   );
 }
@@ -39,19 +40,20 @@ export function planReportSave(context: PlanContext, input: ReportInput): Outbox
   const { state } = context;
   const { id } = input;
   const report = selectRecord(state, 'report', id);
-  const replacedItems = listSupersededSaves(
-    listItemsOf(state, id, ['createReport', 'updateReport']),
-  );
+  const writes = listItemsOf(state, id, ['createReport', 'updateReport', 'deleteReport']);
+  const replacedItems = listSupersededSaves(writes);
+  const requeuedItems = writes.filter(item => item.status === 'failed').map(resetAttempts);
   const isCorrection = replacedItems[0]?.status === 'refused';
   if (!isCorrection && isRepeatedSubmission(report, input)) {
-    return {};
+    return { storedItems: requeuedItems };
   }
 
   // The author has seen the refusal, so a correction builds on what the server has now.
   const revision = isCorrection
     ? (selectConfirmedRecord(state, 'report', id)?.revision ?? 0)
     : (input.revision ?? report?.revision ?? 0);
-  const fields = { ...pickReportContent(input), status: input.status };
+  const task_id = replacedItems.some(isTaskLinkRefused) ? undefined : input.task_id;
+  const fields = { ...pickReportContent({ ...input, task_id }), status: input.status };
   const write: OutboxWrite = isCreated(state, 'report', id, replacedItems)
     ? { operation: 'updateReport', payload: { ...fields, revision } }
     : { operation: 'createReport', payload: { ...fields, id } };
@@ -63,7 +65,8 @@ export function planReportSave(context: PlanContext, input: ReportInput): Outbox
     summary: input.problem || input.solution,
     prerequisiteId: fields.task_id,
   };
-  return planReplacement(buildItem(context, target, write), replacedItems);
+  const change = planReplacement(buildItem(context, target, write), replacedItems);
+  return { ...change, storedItems: [...requeuedItems, ...change.storedItems] };
 }
 
 export function planReportDeletion(context: PlanContext, reportId: string): OutboxChange {

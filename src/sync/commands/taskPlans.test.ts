@@ -2,7 +2,7 @@ import type { Task, TaskCreate, TaskStatus } from '../../api/generated';
 import { MINUTE_MS } from '../../domain/siteTime';
 import { pickTaskFields } from '../../redux/outbox/taskOverlay';
 import { createTestTask, createTestUser } from '../../testing/factories';
-import { createReportInput, SyncTestApp } from '../../testing/SyncTestApp';
+import { confirmReport, createReportInput, SyncTestApp } from '../../testing/SyncTestApp';
 
 const task = createTestTask();
 
@@ -36,6 +36,12 @@ test('a transition that a pull has already delivered is not applied twice', asyn
   await app.pullChanges({ tasks: [{ ...task, status: 'accepted', version: 2, change_number: 2 }] });
 
   expect(app.getRecord('task', task.id)).toMatchObject({ version: 2, syncState: 'pending' });
+});
+
+test('a second tap that already sees the new status queues nothing', async () => {
+  const app = await queueTransitions(['accepted', 'in_progress', 'paused', 'paused']);
+
+  expect(app.state.outbox).toHaveLength(3);
 });
 
 test('a second tap on a transition queues nothing', async () => {
@@ -157,4 +163,19 @@ test('discarding a comment keeps the transitions queued behind it', async () => 
   await app.commands.discardItem(app.getItemId(0));
 
   expect(app.state.outbox).toMatchObject([{ operation: 'transitionTask' }]);
+});
+
+test('a completion that was refused for lack of a record is sent again after that record', async () => {
+  const app = await SyncTestApp.start({ records: { task: [task] } });
+  const errors = [{ field: 'to_status', code: 'linked_record_required' }];
+  app.server.refuse('POST /tasks/*/events', { status: 422, errors });
+  await app.commands.transitionTask(task, 'completed');
+  await app.waitUntilBlocked();
+  app.server.respond('POST /tasks/*/events', task);
+  app.server.respond('POST /reports', confirmReport);
+
+  await app.commands.saveReport(createReportInput({ task_id: task.id }));
+  await app.waitUntilBlocked();
+
+  expect(app.state.outbox).toEqual([]);
 });

@@ -11,6 +11,7 @@ import {
 } from '../../redux/records/selectors';
 import type { LocalTask } from '../../redux/records/types';
 import type { RootState } from '../../redux/store';
+import { resetAttempts } from '../outbox/failurePlans';
 import { buildItem, planAppend, requireRecord, type PlanContext } from './itemBuilder';
 
 type VersionedWrite = OutboxWrite<VersionedItem['operation']>;
@@ -101,13 +102,10 @@ function planCorrection(state: RootState, taskId: string, edit: TaskEdit) {
     if (correctedItem) {
       change.removedItems.push(item);
       change.storedItems.push({
-        ...correctedItem,
+        ...resetAttempts(correctedItem),
         id: createId(),
         label: { ...item.label, summary: edit.fields?.title ?? item.label.summary },
-        status: 'pending',
         wasSent: false,
-        attempts: 0,
-        lastError: undefined,
       });
     }
   }
@@ -174,6 +172,10 @@ export function planTaskTransition(
   toStatus: TaskStatus,
   note?: string,
 ): OutboxChange {
+  // A second tap on a closing sheet already sees the task in its new status.
+  if (task.status === toStatus) {
+    return {};
+  }
   const payload = { to_status: toStatus, version: task.version, note };
   return planVersionedWrites(context, task, [{ operation: 'transitionTask', payload }]);
 }

@@ -1,7 +1,7 @@
 import { toApiError } from '../../api/apiError';
 import { api, type Tombstone } from '../../api/generated';
 import { sendRequest } from '../../api/sendRequest';
-import { findSendableItem } from '../../redux/outbox/dependencies';
+import { findSendableItem, isSubmission } from '../../redux/outbox/dependencies';
 import { OPERATIONS, type OutboxItem } from '../../redux/outbox/types';
 import { selectConfirmedRecord } from '../../redux/records/selectors';
 import type { ConfirmedRecord } from '../../redux/records/types';
@@ -9,10 +9,11 @@ import type { CancelTimer } from '../../services/Clock';
 import { createEntries } from '../cache/cacheEntries';
 import type { RecordCache } from '../cache/RecordCache';
 import { fetchRecord } from '../pull/fetchRecord';
-import { calculateRetryDelayMs } from '../retryPolicy';
+import { calculateRetryDelayMs, MAX_ATTEMPT_COUNT } from '../retryPolicy';
 import type { AppContext } from '../SyncContext';
+import type { UploadQueue } from '../uploads/UploadQueue';
 import { buildRequest } from './buildRequest';
-import { planFailure, planRequeue } from './failurePlans';
+import { planConfirmation, planFailure, planRequeue } from './failurePlans';
 import type { Outbox } from './Outbox';
 
 interface SenderListener {
@@ -30,6 +31,7 @@ export class OutboxSender {
     private readonly context: AppContext,
     private readonly outbox: Outbox,
     private readonly cache: RecordCache,
+    private readonly uploads: Pick<UploadQueue, 'sendRemovals'>,
     private readonly listener: SenderListener,
   ) {}
 
@@ -75,6 +77,10 @@ export class OutboxSender {
 
   private async attemptItem(item: OutboxItem, signal: AbortSignal): Promise<boolean> {
     try {
+      // A submitted record keeps its attachments. The last attempt puts the record first.
+      if (isSubmission(item) && item.attempts < MAX_ATTEMPT_COUNT - 1) {
+        await this.uploads.sendRemovals(signal);
+      }
       await this.sendItem(item, signal);
     } catch (error) {
       // Going offline and a 401 both abort the signal, and neither uses an attempt.
@@ -83,7 +89,7 @@ export class OutboxSender {
       }
       return false;
     }
-    await this.outbox.update(() => ({ removedItems: [item] }));
+    await this.outbox.update(state => planConfirmation(state.outbox, item));
     return true;
   }
 

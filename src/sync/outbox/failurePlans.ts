@@ -1,5 +1,5 @@
 import { getProblem, type ApiError } from '../../api/apiError';
-import { isVersioned } from '../../redux/outbox/dependencies';
+import { isSubmission, isVersioned } from '../../redux/outbox/dependencies';
 import { isUserWork } from '../../redux/outbox/selectors';
 import { OPERATIONS, type OutboxChange, type OutboxItem } from '../../redux/outbox/types';
 import { isTransientError, MAX_ATTEMPT_COUNT } from '../retryPolicy';
@@ -29,14 +29,21 @@ export function planFailure(queue: OutboxItem[], itemId: string, error: ApiError
   return { storedItems: [{ ...item, status: 'refused', attempts, lastError: error }] };
 }
 
-/** Gives `items` a new set of attempts under their existing keys. */
+/** Gives `item` a new set of attempts under its existing key. */
+export function resetAttempts(item: OutboxItem): OutboxItem {
+  return { ...item, status: 'pending', attempts: 0, lastError: undefined };
+}
+
 export function planRequeue(items: OutboxItem[]): OutboxChange {
-  return {
-    storedItems: items.map(item => ({
-      ...item,
-      status: 'pending',
-      attempts: 0,
-      lastError: undefined,
-    })),
-  };
+  return { storedItems: items.map(resetAttempts) };
+}
+
+/** Removes a confirmed item. A submission also requeues the completion that lacked it. */
+export function planConfirmation(queue: OutboxItem[], item: OutboxItem): OutboxChange {
+  const refusedCompletions = queue.filter(
+    ({ recordId, lastError }) =>
+      recordId === item.prerequisiteId &&
+      getProblem(lastError)?.errors?.some(({ code }) => code === 'linked_record_required'),
+  );
+  return { ...planRequeue(isSubmission(item) ? refusedCompletions : []), removedItems: [item] };
 }

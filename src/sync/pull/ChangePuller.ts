@@ -1,5 +1,12 @@
 import { getProblem } from '../../api/apiError';
-import type { ChangePage, Instant, ReferenceData, UserNotification } from '../../api/generated';
+import {
+  addTagTypes,
+  api,
+  type ChangePage,
+  type Instant,
+  type ReferenceData,
+  type UserNotification,
+} from '../../api/generated';
 import { sendRequest } from '../../api/sendRequest';
 import { toInstant } from '../../domain/siteTime';
 import { selectConfirmedRecord } from '../../redux/records/selectors';
@@ -89,6 +96,7 @@ export class ChangePuller {
           throw error;
         }
         await this.storage.remove(getProgressKey(siteId));
+        this.invalidateQueries();
         await this.pullPages(siteId, signal);
       }
     }
@@ -98,6 +106,11 @@ export class ChangePuller {
 
   private getState() {
     return this.context.store.getState();
+  }
+
+  /** A tab that stays mounted would otherwise keep showing what the server no longer returns. */
+  private invalidateQueries(): void {
+    this.context.store.dispatch(api.util.invalidateTags([...addTagTypes]));
   }
 
   private publishReferenceData({ etag, data }: StoredReferenceData): void {
@@ -122,6 +135,7 @@ export class ChangePuller {
         await this.storage.remove(getProgressKey(siteId));
         await this.cache.deleteSiteRecords(siteId);
         await this.context.services.fileStorage.clearCache();
+        this.invalidateQueries();
       }
     }
     const referenceData = { etag: headers.get('ETag') ?? undefined, data: body };

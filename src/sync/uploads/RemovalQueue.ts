@@ -32,19 +32,17 @@ export class RemovalQueue {
     this.context.store.dispatch(removalsStored([id]));
   }
 
-  /** Stops at the first removal that may succeed later, which stays for the next call. */
+  /** Rejects at the first removal that may succeed later, which stays for the next call. */
   async sendAll(signal: AbortSignal): Promise<void> {
     for (const removal of [...this.removals]) {
-      if (!(await this.sendRemoval(removal, signal))) {
-        return;
-      }
+      await this.sendRemoval(removal, signal);
       this.removals.shift();
       await this.context.workStorage.remove(KEY_PREFIX + removal.id);
     }
   }
 
-  /** Resolves to whether the server's answer is final. A refused attachment is shown again. */
-  private async sendRemoval({ id, occurredAt }: Removal, signal: AbortSignal): Promise<boolean> {
+  /** Resolves once the server's answer is final. A refused attachment is shown again. */
+  private async sendRemoval({ id, occurredAt }: Removal, signal: AbortSignal): Promise<void> {
     try {
       await sendRequest(this.context.connection, {
         method: 'DELETE',
@@ -55,10 +53,9 @@ export class RemovalQueue {
       });
     } catch (error) {
       if (isTransientError(toApiError(error)) || getProblem(error)?.status === 401) {
-        return false;
+        throw error;
       }
-      this.context.store.dispatch(removalRefused(id));
+      this.context.store.dispatch(removalRefused({ id, error: toApiError(error) }));
     }
-    return true;
   }
 }

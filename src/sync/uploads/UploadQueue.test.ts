@@ -3,7 +3,11 @@ import { MEGABYTE, type AttachmentOwner } from '../../domain/attachments';
 import { createId } from '../../domain/createId';
 import { selectUnsyncedCount } from '../../redux/outbox/selectors';
 import { selectAttachmentItems } from '../../redux/uploads/selectors';
-import { createTestInspection, createTestReport } from '../../testing/factories';
+import {
+  createTestChangePage,
+  createTestInspection,
+  createTestReport,
+} from '../../testing/factories';
 import { waitForAbort } from '../../testing/FakeApiServer';
 import {
   createRefusal,
@@ -13,6 +17,7 @@ import {
 import { rejectWithNetworkError } from '../../testing/fakes/rejectWithNetworkError';
 import { flushPromises } from '../../testing/flushPromises';
 import { startTestApp, type TestAppOptions } from '../../testing/startTestApp';
+import { MAX_ATTEMPT_COUNT } from '../retryPolicy';
 
 const STORED_PHOTO = createTestAttachment();
 const DRAFT = createTestReport({ status: 'draft', revision: 0 });
@@ -227,6 +232,43 @@ describe('sending', () => {
     expect(phone.media.listContents()).toEqual(['flange']);
   });
 
+  describe('a file whose record has left the cache', () => {
+    async function dropDraftFromCache(phone: Phone) {
+      const tombstones = [
+        { id: DRAFT.id, record_type: 'report' as const, site_id: DRAFT.site_id, change_number: 99 },
+      ];
+      phone.server.respond('GET /sync/changes', createTestChangePage({ tombstones }));
+      await phone.workspace.engine.synchronize();
+    }
+
+    it('fails with the server’s refusal instead of waiting forever', async () => {
+      const phone = await startPhone();
+      phone.services.fileTransfer.handleUpload = rejectWithNetworkError;
+      await phone.addFile('flange');
+      await dropDraftFromCache(phone);
+      phone.services.fileTransfer.handleUpload = async () => createRefusal(404, 'not_found');
+
+      await phone.skipBackoff();
+
+      expect(phone.listItems()).toMatchObject([{ status: 'failed' }]);
+    });
+
+    it('is sent although it was attached before the form was saved', async () => {
+      const phone = await startPhone({ records: {} });
+      phone.server.respond('POST /reports', DRAFT);
+      phone.services.fileTransfer.handleUpload = rejectWithNetworkError;
+      await phone.addFile('flange');
+      await phone.workspace.commands.saveReport(DRAFT);
+      await flushPromises();
+      await dropDraftFromCache(phone);
+      phone.services.fileTransfer.handleUpload = phone.media.acceptUpload;
+
+      await phone.skipBackoff();
+
+      expect(phone.media.listContents()).toEqual(['flange']);
+    });
+  });
+
   it('ends the session on a 401 and keeps the file for the next sign-in', async () => {
     const phone = await startPhone();
     phone.services.fileTransfer.handleUpload = async () => createRefusal(401, 'unauthorized');
@@ -256,6 +298,30 @@ describe('removing', () => {
       'DELETE',
       'PUT',
     ]);
+  });
+
+  async function submitAfterFailedRemoval() {
+    const phone = await startPhone(options);
+    await phone.workspace.uploads.discard(STORED_PHOTO.id);
+    await phone.workspace.commands.saveReport({ ...DRAFT, status: 'submitted' });
+    await phone.setOnline(true);
+    return phone;
+  }
+
+  it('delays a submission while an earlier removal fails on the network', async () => {
+    const phone = await submitAfterFailedRemoval();
+
+    expect(phone.server.listRequests('PUT /reports/*')).toEqual([]);
+  });
+
+  it('makes the submission’s last attempt even if the removal never succeeds', async () => {
+    const phone = await submitAfterFailedRemoval();
+
+    for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+      await phone.skipBackoff();
+    }
+
+    expect(phone.server.listRequests('PUT /reports/*')).toHaveLength(1);
   });
 
   it('keeps an unsent removal hidden after a restart', async () => {

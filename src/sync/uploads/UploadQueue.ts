@@ -1,9 +1,14 @@
 import type { AttachmentKind } from '../../api/generated';
 import { validateAttachment, type AttachmentOwner } from '../../domain/attachments';
 import { createId } from '../../domain/createId';
-import { selectAttachmentItems, selectConfirmedOwner } from '../../redux/uploads/selectors';
+import {
+  selectAttachmentItems,
+  selectConfirmedOwner,
+  selectIsOwnerSaved,
+} from '../../redux/uploads/selectors';
 import type { Upload } from '../../redux/uploads/slice';
 import type { LocalFile } from '../../services/LocalFile';
+import { logFailure } from '../logFailure';
 import { isTransientError } from '../retryPolicy';
 import type { SyncContext } from '../SyncContext';
 import { RemovalQueue } from './RemovalQueue';
@@ -47,8 +52,9 @@ export class UploadQueue {
     await this.uploads.close();
   }
 
-  /** Starts sending the files whose owners are confirmed, and returns at once. */
+  /** Starts sending the files that do not wait for their owners, and returns at once. */
   process(): void {
+    void logFailure('marking saved owners', this.uploads.markSavedOwners());
     this.sender.sendReadyUploads();
   }
 
@@ -56,7 +62,7 @@ export class UploadQueue {
     return this.sender.waitUntilIdle();
   }
 
-  /** Call before the outbox is pushed: the server refuses a removal after the submission. */
+  /** Rejects at the first removal that may succeed later. */
   sendRemovals(signal: AbortSignal): Promise<void> {
     return this.removals.sendAll(signal);
   }
@@ -73,6 +79,7 @@ export class UploadQueue {
       mimeType: file.mimeType,
       sizeBytes,
       status: 'pending',
+      isOwnerSaved: selectIsOwnerSaved(store.getState(), owner),
       queueIndex: (this.uploads.list().at(-1)?.queueIndex ?? 0) + 1,
       attemptCount: 0,
     };

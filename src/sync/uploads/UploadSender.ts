@@ -1,5 +1,5 @@
 import { toApiError, type ApiError } from '../../api/apiError';
-import { selectConfirmedOwner } from '../../redux/uploads/selectors';
+import { selectIsAwaitingOwner } from '../../redux/uploads/selectors';
 import { uploadProgressed, type Upload } from '../../redux/uploads/slice';
 import type { CancelTimer } from '../../services/Clock';
 import type { Unsubscribe } from '../../services/EventEmitter';
@@ -80,8 +80,7 @@ export class UploadSender {
     return this.uploads
       .list()
       .filter(
-        ({ status, owner }) =>
-          status === 'pending' && selectConfirmedOwner(store.getState(), owner),
+        upload => upload.status === 'pending' && !selectIsAwaitingOwner(store.getState(), upload),
       )
       .sort(compareUploads)[0];
   }

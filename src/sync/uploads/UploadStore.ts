@@ -1,5 +1,6 @@
 import { ApiException } from '../../api/apiError';
 import type { Attachment } from '../../api/generated';
+import { selectIsOwnerSaved } from '../../redux/uploads/selectors';
 import {
   selectUploads,
   uploadConfirmed,
@@ -50,13 +51,21 @@ export class UploadStore {
     });
   }
 
-  update(id: string, changes: Pick<Upload, 'status' | 'attemptCount' | 'lastError'>) {
+  update(id: string, changes: Partial<Upload>) {
     return this.runIfQueued(id, async upload => {
       const updatedUpload = { ...upload, ...changes, progress: undefined };
       // Redux comes first, so that the attempt limit also holds while storage is full.
       this.context.store.dispatch(uploadsStored([updatedUpload]));
       await this.context.workStorage.write(KEY_PREFIX + id, updatedUpload);
     });
+  }
+
+  async markSavedOwners(): Promise<void> {
+    const state = this.context.store.getState();
+    const uploads = this.list().filter(
+      upload => !upload.isOwnerSaved && selectIsOwnerSaved(state, upload.owner),
+    );
+    await Promise.all(uploads.map(({ id }) => this.update(id, { isOwnerSaved: true })));
   }
 
   /** The file moves to the cache, so its author can still open it without a connection. */

@@ -1,8 +1,10 @@
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../../api/errorMessages';
 import { useErrorToast } from '../../../components/sync/useErrorToast';
+import type { MenuAction } from '../../../components/ui/ActionMenu';
 import { AppText } from '../../../components/ui/AppText';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
@@ -10,12 +12,15 @@ import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Inline } from '../../../components/ui/Inline';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { useCachedRecord } from '../../../hooks/useRecords';
-import { useAppSelector, useWorkspace } from '../../../hooks/useRuntime';
+import { useAppSelector, useRuntime, useWorkspace } from '../../../hooks/useRuntime';
 import { useIsOnline } from '../../../hooks/useSyncStatus';
-import { selectConfirmedOwner } from '../../../redux/uploads/selectors';
+import { selectIsAwaitingOwner } from '../../../redux/uploads/selectors';
 import type { Upload } from '../../../redux/uploads/slice';
+import { useServices } from '../../../services/ServicesContext';
+import { loadOriginal } from '../../../sync/uploads/attachmentFiles';
 import { attachmentKindAppearances, historyTypeAppearances } from '../../../theme/appearances';
 import { describeWaiting } from '../describeWaiting';
 import { EntryCard } from './EntryCard';
@@ -27,11 +32,14 @@ interface Props {
 
 /** One file that the server does not have yet. */
 export function UploadCard({ upload }: Props) {
+  const navigation = useAppNavigation();
+  const runtime = useRuntime();
+  const { sharing } = useServices();
   const { uploads } = useWorkspace();
   const { owner } = upload;
   const recordType = owner.type === 'inspection_item' ? 'inspection' : owner.type;
   const record = useCachedRecord(recordType, owner.recordId);
-  const isOwnerConfirmed = useAppSelector(state => Boolean(selectConfirmedOwner(state, owner)));
+  const isAwaitingOwner = useAppSelector(state => selectIsAwaitingOwner(state, upload));
   const isOnline = useIsOnline();
   const openRecord = useOpenRecord();
   const showError = useErrorToast();
@@ -41,9 +49,32 @@ export function UploadCard({ upload }: Props) {
   const recordName = historyTypeAppearances[recordType].label.toLowerCase();
   const hasFailed = upload.status === 'failed';
   const openDiscard = () => setIsDiscardOpen(true);
-  const waitingReason = isOwnerConfirmed
-    ? describeWaiting(isOnline, upload.attemptCount, upload.lastError)
-    : `Waiting for its ${recordName} to be ${record ? 'sent' : 'saved'}`;
+  const waitingReason = isAwaitingOwner
+    ? `Waiting for its ${recordName} to be ${record ? 'sent' : 'saved'}`
+    : describeWaiting(isOnline, upload.attemptCount, upload.lastError);
+
+  function openOwner() {
+    if (record) {
+      openRecord({ type: recordType, id: record.id });
+    } else if (owner.type === 'report') {
+      navigation.push('ReportEditor', { reportId: owner.recordId });
+    } else {
+      navigation.push('DayLogEditor');
+    }
+  }
+
+  async function shareFile() {
+    const uri = await loadOriginal(runtime, upload, {});
+    await sharing.shareFile({ uri, name: upload.fileName, mimeType: upload.mimeType });
+  }
+
+  const isInUnsavedForm = !upload.isOwnerSaved && owner.type !== 'inspection_item';
+  const menuActions: MenuAction[] = [
+    { label: 'Share', icon: Share2, onPress: () => shareFile().catch(showError) },
+  ];
+  if (!hasFailed) {
+    menuActions.push({ label: 'Discard', icon: Trash, tone: 'danger', onPress: openDiscard });
+  }
 
   return (
     <EntryCard label={upload.fileName}>
@@ -51,10 +82,8 @@ export function UploadCard({ upload }: Props) {
         leading={<IconTile large icon={kind.icon} />}
         title={`${kind.label} for ${recordName}`}
         subtitle={upload.fileName}
-        onPress={record && (() => openRecord({ type: recordType, id: record.id }))}
-        menuActions={
-          hasFailed ? [] : [{ label: 'Discard', icon: Trash, tone: 'danger', onPress: openDiscard }]
-        }
+        onPress={record || isInUnsavedForm ? openOwner : undefined}
+        menuActions={menuActions}
       />
       {hasFailed && (
         <>
