@@ -11,6 +11,7 @@ import { useAttachments } from '../../hooks/useAttachments';
 import type { Autosave } from '../../hooks/useAutosave';
 import { useFieldCommands } from '../../hooks/useFieldCommands';
 import { useOnFormInput } from '../../hooks/useOnFormInput';
+import { useUnsavedOwnerIds } from '../../hooks/useUnsavedOwnerIds';
 import { getAttachmentOwner } from './getAttachmentOwner';
 
 export interface DayLogAutosave {
@@ -33,7 +34,10 @@ export function useDayLogForm({ existingEntryId, defaultValues, autosave }: DayL
   const showError = useErrorToast();
   const { saveDayLogEntry } = useFieldCommands();
   const { savedValue, save, clear } = autosave;
-  const [entryId] = useState(() => existingEntryId ?? savedValue?.entryId ?? createId());
+  const [unsavedOwnerId] = useUnsavedOwnerIds('day_log');
+  const [entryId] = useState(
+    () => existingEntryId ?? savedValue?.entryId ?? unsavedOwnerId ?? createId(),
+  );
   const form = useForm<DayLogFormValues>({
     defaultValues: savedValue?.values ?? defaultValues,
     resolver: zodResolver(dayLogEntrySchema),

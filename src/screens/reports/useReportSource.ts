@@ -8,6 +8,7 @@ import { useGetNow } from '../../hooks/useClock';
 import { useRecord } from '../../hooks/useRecord';
 import { useCachedRecord } from '../../hooks/useRecords';
 import { useUnfinishedReports } from '../../hooks/useUnfinishedReports';
+import { useUnsavedOwnerIds } from '../../hooks/useUnsavedOwnerIds';
 import type { LocalReport } from '../../redux/records/types';
 import { createDefaultReportValues } from './reportDefaults';
 import type { ReportRoutes } from './routes';
@@ -47,6 +48,7 @@ export function useReportSource({
   const getNow = useGetNow();
   const task = useCachedRecord('task', taskId);
   const unfinishedReports = useUnfinishedReports();
+  const unsavedOwnerIds = useUnsavedOwnerIds('report');
 
   const unfinished = unfinishedReports.find(candidate =>
     reportId
@@ -56,7 +58,8 @@ export function useReportSource({
   const autosave = unfinished?.kind === 'draft' ? undefined : unfinished;
   const existingId = reportId ?? unfinished?.reportId;
   // Drafts are always cached, so the server has nothing to add to unsaved input.
-  const requiredId = autosave?.kind === 'unsaved' ? undefined : existingId;
+  const isUnsaved = autosave?.kind === 'unsaved' || unsavedOwnerIds.some(id => id === existingId);
+  const requiredId = isUnsaved ? undefined : existingId;
   const lookup = useRecord('report', source ? undefined : requiredId);
   const report = useCachedRecord('report', existingId);
 

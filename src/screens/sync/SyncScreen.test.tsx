@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { dayLogScreens } from '../../navigation/groups/dayLog';
 import { reportScreens } from '../../navigation/groups/reports';
 import { syncScreens } from '../../navigation/groups/sync';
-import { navigationRef } from '../../navigation/navigationRef';
 import { createTestChangePage, createTestTask } from '../../testing/factories';
 import { renderRoute } from '../../testing/renderRoute';
 import { confirmReport, createReportInput } from '../../testing/SyncTestApp';
@@ -14,6 +14,7 @@ async function renderSyncScreen(isOnline = true) {
     <>
       {syncScreens}
       {reportScreens}
+      {dayLogScreens}
     </>,
     { name: 'Sync' },
     { records: { task: [task] }, isOnline },
@@ -101,31 +102,28 @@ test('offers no Edit for a technician’s pending follow-up, which only a superv
   expect(screen.queryByText('Edit')).toBeNull();
 });
 
-describe('a file of an unsaved report', () => {
-  async function renderQueuedFile() {
+describe('a file whose form stored no input', () => {
+  async function renderQueuedFile(type: 'report' | 'day_log') {
     const app = await renderSyncScreen();
-    const owner = { type: 'report', id: 'unsaved', recordId: 'unsaved' } as const;
+    const owner = { type, id: 'unsaved', recordId: 'unsaved' };
     const file = app.services.fileStorage.createTemporaryFile({ content: 'flange' });
-    await act(() => app.runtime.sessions.getWorkspace().uploads.add(owner, 'photo', file));
+    await act(() => app.runtime.sessions.getWorkspace().uploads.add(owner, 'file', file));
     return app;
   }
 
-  test('leads to the form that it waits for', async () => {
-    await renderQueuedFile();
+  test.each(['report', 'day_log'] as const)('leads to a %s form that has it', async type => {
+    await renderQueuedFile(type);
 
-    await pressControl(/^Photo for report/);
+    await pressControl(/^File for /);
 
-    expect(navigationRef.getCurrentRoute()).toMatchObject({
-      name: 'ReportEditor',
-      params: { reportId: 'unsaved' },
-    });
+    expect(await screen.findByRole('button', { name: 'Remove photo.jpg' })).toBeOnTheScreen();
   });
 
   test('can be shared', async () => {
-    const { services } = await renderQueuedFile();
+    const { services } = await renderQueuedFile('report');
     const shareFile = jest.spyOn(services.sharing, 'shareFile');
 
-    await pressControl('Actions for Photo for report');
+    await pressControl('Actions for File for report');
     await pressControl('Share');
 
     expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'photo.jpg' }));
