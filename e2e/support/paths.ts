@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 export const PREVIEW_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/preview');

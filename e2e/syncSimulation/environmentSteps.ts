@@ -52,7 +52,7 @@ const deliverTraffic: Step = async (schedule, phone) => {
 };
 
 /** Long enough for an item to use all of its attempts. */
-const sufferOutage: Step = async (schedule, phone) => {
+const simulateOutage: Step = async (schedule, phone) => {
   for (let attemptCount = 0; attemptCount < 7; attemptCount += 1) {
     await deliverNext(schedule, phone, schedule.random.pickElement(FAULTS));
     await deliverNext(schedule, phone, schedule.random.pickElement(FAULTS));
@@ -119,7 +119,7 @@ export const FAULT_STEPS: [number, Step][] = [
   [24, advanceClock],
   [12, receiveSignal],
   [12, changeConnectivity],
-  [4, sufferOutage],
+  [4, simulateOutage],
   [5, restartApp],
   [5, crashBetweenWrites],
   [1, expireSession],

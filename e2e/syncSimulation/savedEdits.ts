@@ -11,8 +11,8 @@ export function containsMarker(item: OutboxItem, { marker }: SavedEdit): boolean
   return JSON.stringify(item.payload).includes(`"${marker}"`);
 }
 
-/** Records that the user chose to give up the edits in `items`. */
-export function waiveEdits(schedule: Schedule, items: OutboxItem[]): void {
+/** Records that the user discarded or replaced the edits in `items`. */
+export function markEditsOptional(schedule: Schedule, items: OutboxItem[]): void {
   for (const edit of schedule.edits) {
     edit.isOptional ||= items.some(item => containsMarker(item, edit));
   }

@@ -15,7 +15,7 @@ import { selectCurrentUser } from '../../src/redux/session/selectors';
 import type { RootState } from '../../src/redux/store';
 import { listConflicts, listReapplicableItems } from '../../src/sync/commands/recoveryPlans';
 import { ACCOUNTS } from '../support/accounts';
-import { saveEdit, waiveEdits } from './savedEdits';
+import { saveEdit, markEditsOptional } from './savedEdits';
 import type { Schedule, Step } from './Schedule';
 import { CHECKLIST_ITEM_KEYS } from './SimulationServer';
 
@@ -175,7 +175,7 @@ const deleteRecord: Step = async (schedule, phone) => {
     ...entries.map(({ id }) => ({ id, runCommand: deleteDayLogEntry })),
   ]);
   if (choice) {
-    waiveEdits(schedule, selectRecordItems(phone.state, choice.id));
+    markEditsOptional(schedule, selectRecordItems(phone.state, choice.id));
     await phone.run(choice.runCommand(choice.id));
   }
 };
@@ -186,13 +186,13 @@ const resolveProblem: Step = async (schedule, phone) => {
   const problems = selectUnsyncedItems(state).filter(({ status }) => status !== 'pending');
   const item = schedule.random.pickElement(problems);
   if (item && !schedule.isUncontended && schedule.random.pickBoolean(30)) {
-    waiveEdits(schedule, [item, ...listDependents(state.outbox, item)]);
+    markEditsOptional(schedule, [item, ...listDependents(state.outbox, item)]);
     await phone.run(discardItem(item.id));
   } else if (item?.status === 'conflict') {
     const keptIds = listReapplicableItems(state, item.recordId).map(({ id }) => id);
     if (keptIds.length > 0) {
       const conflicts = listConflicts(state, item.recordId);
-      waiveEdits(
+      markEditsOptional(
         schedule,
         conflicts.filter(({ id }) => !keptIds.includes(id)),
       );

@@ -1,3 +1,4 @@
+import { CURSOR_PAGING } from './cursorPaging';
 import { api, type AssistantMessageList, type ListAssistantMessagesApiArg } from './generated';
 
 /** Even, so that a page never separates an answer from its question. */
@@ -10,7 +11,7 @@ const assistantMessagePagesApi = api.injectEndpoints({
       Pick<ListAssistantMessagesApiArg, 'turbineId'>,
       string | null
     >({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.next_cursor },
+      infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg, pageParam }) => ({
         url: '/assistant/messages',
         params: {

@@ -1,3 +1,4 @@
+import { CURSOR_PAGING } from './cursorPaging';
 import { api, type HistoryItemList, type SearchHistoryApiArg } from './generated';
 
 const PAGE_SIZE = 50;
@@ -6,10 +7,7 @@ const PAGE_SIZE = 50;
 const historyPagesApi = api.injectEndpoints({
   endpoints: build => ({
     historyPages: build.infiniteQuery<HistoryItemList, SearchHistoryApiArg, string | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: lastPage => lastPage.next_cursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg, pageParam }) => ({
         url: '/history',
         params: {

@@ -19,9 +19,9 @@ import {
   type Timestamp,
 } from './siteTime';
 
-export const MAX_DAY_LOG_NOTE_LENGTH = 1000;
+const MAX_DAY_LOG_NOTE_LENGTH = 1000;
 
-export const DAY_LOG_CATEGORIES = [
+const DAY_LOG_CATEGORIES = [
   'travel',
   'work',
   'standby',

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '../api/generated';
 
-export const MAX_ERROR_CODE_LENGTH = 20;
+const MAX_ERROR_CODE_LENGTH = 20;
 export const MAX_ERROR_CODE_COUNT = 50;
 
 const ERROR_CODE_PATTERN = new RegExp(`^[A-Za-z0-9_-]{1,${MAX_ERROR_CODE_LENGTH}}$`);

@@ -9,6 +9,7 @@ import type {
   Task,
   Timezone,
 } from '../api/generated';
+import { listChecklistItems } from './checklists';
 import { parseSiteDateTime } from './siteTime';
 
 /** A record that has no `reference_number` until the server confirms it. */
@@ -55,8 +56,8 @@ export function summarizeInspection(
   const failedKeys = inspection.results
     .filter(({ result }) => result === 'fail')
     .map(({ item_key }) => item_key);
-  const failedItems = (template?.sections ?? []).flatMap(section =>
-    section.items.filter(item => failedKeys.includes(item.key)),
+  const failedItems = listChecklistItems(template?.sections ?? []).filter(item =>
+    failedKeys.includes(item.key),
   );
   return {
     ...pickIdentity(inspection),

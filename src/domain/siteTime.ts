@@ -118,11 +118,6 @@ export function formatShortWeekday(date: CalendarDate): string {
   return dayjs.utc(date).format('ddd');
 }
 
-/** "Jan 2025" */
-export function formatMonth(date: CalendarDate): string {
-  return dayjs.utc(date).format('MMM YYYY');
-}
-
 const ADJACENT_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** "Today", "Yesterday", "Tomorrow" or "3 Nov" */

@@ -19,10 +19,6 @@ export function isFinalStatus(status: TaskStatus): boolean {
   return NEXT_STATUSES[status].length === 0;
 }
 
-export function isLegalTransition(fromStatus: TaskStatus, toStatus: TaskStatus): boolean {
-  return NEXT_STATUSES[fromStatus].includes(toStatus);
-}
-
 export function isReasonRequired(toStatus: TaskStatus): boolean {
   return toStatus === 'declined' || toStatus === 'cancelled';
 }

@@ -8,6 +8,7 @@ import type {
   ReadingSeries,
   Report,
 } from '../api/generated';
+import { listChecklistItems } from './checklists';
 import type { Unconfirmed } from './historyItems';
 import { toMilliseconds } from './siteTime';
 
@@ -43,10 +44,6 @@ export interface PlottedSeries extends Omit<ReadingSeries, 'points'> {
 
 type Reading = LatestReading & { inspection_id?: string };
 
-function listItems(template: ChecklistTemplate) {
-  return template.sections.flatMap(section => section.items);
-}
-
 function listReadings(inspection: Unconfirmed<Inspection>, template: ChecklistTemplate): Reading[] {
   const values = new Map(inspection.results.map(result => [result.item_key, result.reading]));
   const origin = {
@@ -54,7 +51,7 @@ function listReadings(inspection: Unconfirmed<Inspection>, template: ChecklistTe
     inspection_id: inspection.id,
     recorded_at: inspection.started_at,
   };
-  return listItems(template).flatMap(({ key, reading }) => {
+  return listChecklistItems(template.sections).flatMap(({ key, reading }) => {
     const value = values.get(key);
     return reading && value !== undefined
       ? { ...origin, item_key: key, unit: reading.unit, value }
@@ -87,7 +84,7 @@ export function collectReadingSeries(
   const seriesByKey = new Map<string, PlottedSeries>();
   for (const template of [...templates].sort((first, second) => first.version - second.version)) {
     const { template_id } = template;
-    for (const { key, text, reading: limits } of listItems(template)) {
+    for (const { key, text, reading: limits } of listChecklistItems(template.sections)) {
       if (!limits) {
         continue;
       }

@@ -54,4 +54,3 @@ export function createStore(services: RuntimeServices, connection: ApiConnection
 }
 
 export type AppStore = ReturnType<typeof createStore>;
-export type AppDispatch = AppStore['dispatch'];

@@ -1,6 +1,6 @@
 import { toApiError } from '../api/apiError';
 import type { Signal } from '../api/generated';
-import { syncAborted, syncFailed, syncStarted } from '../redux/syncStatus/slice';
+import { syncPassAborted, syncPassFailed, syncStarted } from '../redux/syncStatus/slice';
 import type { CancelTimer } from '../services/Clock';
 import type { Unsubscribe } from '../services/EventEmitter';
 import { SignalConnection } from '../services/SignalConnection';
@@ -127,7 +127,9 @@ export class SyncEngine {
       await this.pullChanges(signal);
       await this.pastFixes.pullForTasks(signal);
     } catch (error) {
-      this.context.store.dispatch(signal.aborted ? syncAborted() : syncFailed(toApiError(error)));
+      this.context.store.dispatch(
+        signal.aborted ? syncPassAborted() : syncPassFailed(toApiError(error)),
+      );
     }
     this.uploads.process();
   }

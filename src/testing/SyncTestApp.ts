@@ -9,6 +9,7 @@ import { getRuntime } from '../sync/runtime';
 import { createTestChangePage, createTestReport, createTestUser } from './factories';
 import type { FakeApiServer, FakeRequest } from './FakeApiServer';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { flushPromises } from './flushPromises';
 import { createTestSession, startTestApp, type TestAppOptions } from './startTestApp';
 
 export function createReportInput(overrides: Partial<ReportInput> = {}): ReportInput {
@@ -75,7 +76,7 @@ export class SyncTestApp {
 
   /** The fakes use only microtasks, so one macrotask lets the app run until it must wait. */
   waitUntilBlocked(): Promise<void> {
-    return new Promise(resolve => setImmediate(resolve));
+    return flushPromises();
   }
 
   async setOnline(isOnline: boolean): Promise<void> {

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { View, type ModalProps } from 'react-native';
+import { View, type FlatList, type FlatListProps, type ModalProps } from 'react-native';
 
 /** Unlike the preset's mock, this calls `onDismiss` as iOS does, which runs a sheet's action. */
 function MockModal({ visible = true, onDismiss, children, ...modalProps }: ModalProps) {
@@ -21,3 +21,14 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({ __esModule: true, defau
 
 // Animation frames would update components after a test's last `act`.
 jest.mock('../components/ui/startAnimation', () => ({ startAnimation: () => () => undefined }));
+
+// FlatList renders further rows on a real timer, outside `act`. No test outlasts this period.
+jest.mock('react-native/Libraries/Lists/FlatList', () => {
+  const { default: ActualFlatList } = jest.requireActual<{ default: typeof FlatList }>(
+    'react-native/Libraries/Lists/FlatList',
+  );
+  function MockFlatList(props: FlatListProps<unknown>) {
+    return <ActualFlatList {...props} updateCellsBatchingPeriod={600_000} />;
+  }
+  return { __esModule: true, default: MockFlatList };
+});

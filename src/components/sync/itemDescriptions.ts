@@ -1,4 +1,5 @@
 import type { ChecklistTemplate, InspectionResultInput, TaskStatus } from '../../api/generated';
+import { listChecklistItems } from '../../domain/checklists';
 import type { Operation, OutboxItem } from '../../redux/outbox/types';
 import { itemResultAppearances, turbineStatusAppearances } from '../../theme/appearances';
 
@@ -56,7 +57,7 @@ export function describeRecord({ label }: OutboxItem): string {
 }
 
 function describeAnswer(answer: InspectionResultInput, template?: ChecklistTemplate): string {
-  const checklistItems = template?.sections.flatMap(section => section.items) ?? [];
+  const checklistItems = listChecklistItems(template?.sections ?? []);
   const { text } = checklistItems.find(({ key }) => key === answer.item_key) ?? {};
   const result = answer.result && itemResultAppearances[answer.result].label;
   return [text, result, answer.reading?.toString(), answer.note].filter(Boolean).join(' · ');

@@ -13,7 +13,7 @@ import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { CardRow } from '../ui/CardRow';
 import { TurbineTag } from '../ui/TurbineTag';
-import { summarizeTask } from './summarizeTask';
+import { describeTaskRow } from './describeTaskRow';
 
 interface Props {
   task: LocalTask;
@@ -35,7 +35,7 @@ export const TaskRow = memo(function TaskRow({
   const { turbines, people, crews, sites } = useReferenceLookup();
   const progress = useChecklistProgress(task);
 
-  const { badges, detail } = summarizeTask(task, {
+  const { badges, detail } = describeTaskRow(task, {
     nowMs,
     timezone,
     showsAcceptanceDelay: showsAssignee,

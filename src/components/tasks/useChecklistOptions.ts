@@ -1,5 +1,5 @@
 import type { Id } from '../../api/generated';
-import { listUsableTemplates } from '../../domain/checklists';
+import { countChecklistItems, listUsableTemplates } from '../../domain/checklists';
 import { formatCount } from '../../domain/formatCount';
 import { useTemplates } from '../../hooks/useReferenceData';
 import type { Option } from '../ui/option';
@@ -16,7 +16,7 @@ export function useChecklistOptions(selectedId?: Id): Option[] {
     ...[...choices].map(({ id, name, version, sections }) => ({
       value: id,
       label: name,
-      description: `Version ${version} · ${formatCount(sections.flatMap(section => section.items).length, 'check')}`,
+      description: `Version ${version} · ${formatCount(countChecklistItems(sections), 'check')}`,
     })),
   ];
 }

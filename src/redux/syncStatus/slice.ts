@@ -23,14 +23,15 @@ export const syncStatusSlice = createSlice({
     syncSucceeded(_state, action: PayloadAction<Instant>) {
       return { isInitialLoad: false, isSyncing: false, lastSyncedAt: action.payload };
     },
-    syncAborted(state) {
+    syncPassAborted(state) {
       state.isSyncing = false;
     },
-    syncFailed(state, action: PayloadAction<ApiError>) {
+    syncPassFailed(state, action: PayloadAction<ApiError>) {
       state.isSyncing = false;
       state.lastError = action.payload;
     },
   },
 });
 
-export const { syncStarted, syncSucceeded, syncAborted, syncFailed } = syncStatusSlice.actions;
+export const { syncStarted, syncSucceeded, syncPassAborted, syncPassFailed } =
+  syncStatusSlice.actions;

@@ -1,4 +1,5 @@
 import type { Id, ItemKey } from '../../api/generated';
+import { listChecklistItems } from '../../domain/checklists';
 import { useRecord } from '../../hooks/useRecord';
 import { useTemplate } from '../../hooks/useReferenceData';
 
@@ -17,9 +18,7 @@ export function useSourceFinding(inspectionId?: Id, itemKey?: ItemKey) {
   const inspectionResult = useRecord('inspection', inspectionId);
   const inspection = inspectionResult.record;
   const template = useTemplate(inspection?.template_version_id);
-  const item = template?.sections
-    .flatMap(section => section.items)
-    .find(({ key }) => key === itemKey);
+  const item = listChecklistItems(template?.sections ?? []).find(({ key }) => key === itemKey);
 
   const finding: SourceFinding | undefined = inspection &&
     template &&

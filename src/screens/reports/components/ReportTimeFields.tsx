@@ -1,7 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimeField } from '../../../components/DateTimeField';
+import { InstantField } from '../../../components/InstantField';
 import { AppText } from '../../../components/ui/AppText';
 import type { ReportFormValues } from '../../../domain/reportValidation';
 import { describeTimezone } from '../../../domain/siteTime';
@@ -26,7 +26,7 @@ export function ReportTimeFields({ control, siteId }: Props) {
     <>
       <View style={styles.row}>
         <View style={styles.field}>
-          <DateTimeField
+          <InstantField
             label="Start"
             timezone={timezone}
             value={start.field.value}
@@ -34,7 +34,7 @@ export function ReportTimeFields({ control, siteId }: Props) {
           />
         </View>
         <View style={styles.field}>
-          <DateTimeField
+          <InstantField
             label="End"
             timezone={timezone}
             value={end.field.value}

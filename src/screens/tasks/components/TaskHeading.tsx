@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { StyleSheet, View } from 'react-native';
 
-import { OVERDUE_APPEARANCE } from '../../../components/tasks/summarizeTask';
+import { OVERDUE_APPEARANCE } from '../../../components/tasks/describeTaskRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Inline } from '../../../components/ui/Inline';

@@ -77,7 +77,7 @@ function summarizeStatus(task: LocalTask, context: SummaryContext): TaskSummary 
 }
 
 /** Returns what a list row shows under the title of `task`. */
-export function summarizeTask(task: LocalTask, context: SummaryContext): TaskSummary {
+export function describeTaskRow(task: LocalTask, context: SummaryContext): TaskSummary {
   const summary = summarizeStatus(task, context);
   if (!isOverdue(task, getSiteDate(context.nowMs, context.timezone))) {
     return summary;

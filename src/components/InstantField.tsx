@@ -36,7 +36,7 @@ interface Props extends PickerFieldProps {
   timezone: Timezone;
 }
 
-export function DateTimeField({ value, onChange, timezone, ...fieldProps }: Props) {
+export function InstantField({ value, onChange, timezone, ...fieldProps }: Props) {
   const [isOpen, setIsOpen] = useState(false);
   const now = useNow();
   const getNow = useGetNow();

@@ -1,7 +1,7 @@
 import type { Task } from '../../api/generated';
 import { createTestTask, TEST_DATE } from '../../testing/factories';
 import { createTestTaskWithEvents } from '../../testing/taskEvents';
-import { summarizeTask } from './summarizeTask';
+import { describeTaskRow } from './describeTaskRow';
 
 const CONTEXT = {
   nowMs: Date.parse(`${TEST_DATE}T09:00:00Z`),
@@ -9,7 +9,7 @@ const CONTEXT = {
   showsAcceptanceDelay: true,
 };
 
-describe('summarizeTask', () => {
+describe('describeTaskRow', () => {
   it.each<[string, Task, string[]]>([
     ['omits a normal priority', createTestTask(), ['Due today']],
     [
@@ -58,7 +58,7 @@ describe('summarizeTask', () => {
       ['Completed', '08:10'],
     ],
   ])('%s', (_name, task, expectedTexts) => {
-    const { badges, detail } = summarizeTask(task, CONTEXT);
+    const { badges, detail } = describeTaskRow(task, CONTEXT);
 
     expect([...badges.map(badge => badge.label), detail]).toEqual(expectedTexts);
   });
