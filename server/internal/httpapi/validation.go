@@ -65,8 +65,9 @@ func validateRequest(c *gin.Context) error {
 	if err != nil {
 		return translateBodyReadError(err)
 	}
-	c.Set(bodyContextKey{}, body)
-	return validateJSONBody(operation.bodySchema, body)
+	validatedBody, err := validateJSONBody(operation.bodySchema, body)
+	c.Set(bodyContextKey{}, validatedBody)
+	return err
 }
 
 func validateParameters(c *gin.Context, parameters openapi3.Parameters) error {
@@ -100,23 +101,25 @@ func validateParameters(c *gin.Context, parameters openapi3.Parameters) error {
 	return fieldErrors.Err()
 }
 
-func validateJSONBody(schema *openapi3.Schema, body []byte) error {
+// validateJSONBody returns the value that it validated, encoded again. Of a repeated key in body it
+// sees only the last value, whereas binding body would merge the earlier ones into a struct.
+func validateJSONBody(schema *openapi3.Schema, body []byte) ([]byte, error) {
 	var value any
 	if err := json.Unmarshal(body, &value); err != nil {
-		return problem.Invalid(wholeBodyField, "invalid_json")
+		return nil, problem.Invalid(wholeBodyField, "invalid_json")
 	}
 	if !utf8.Valid(body) {
 		// Decoding has replaced each invalid byte.
 		path, _ := findCharacter(value, utf8.RuneError)
-		return problem.Invalid(formatFieldPath(path), "invalid")
+		return nil, problem.Invalid(formatFieldPath(path), "invalid")
 	}
 	if bytes.Contains(body, []byte(`\u0000`)) {
 		if path, isFound := findCharacter(value, 0); isFound {
-			return problem.Invalid(formatFieldPath(path), "invalid")
+			return nil, problem.Invalid(formatFieldPath(path), "invalid")
 		}
 	}
 	if key, isFound := findMiscasedKey(schema, value); isFound {
-		return problem.Invalid(key, "unknown_field")
+		return nil, problem.Invalid(key, "unknown_field")
 	}
 	options := []openapi3.SchemaValidationOption{formatValidators}
 	if len(body) <= maximumFullyReportedBodyBytes {
@@ -126,7 +129,10 @@ func validateJSONBody(schema *openapi3.Schema, body []byte) error {
 	if err := schema.VisitJSON(value, options...); err != nil {
 		collectSchemaErrors(&fieldErrors, err)
 	}
-	return fieldErrors.Err()
+	if err := fieldErrors.Err(); err != nil {
+		return nil, err
+	}
+	return json.Marshal(value)
 }
 
 // isUnstorableText reports whether PostgreSQL would reject text.

@@ -38,8 +38,9 @@ func TestValidateJSONBodyNamesFieldAndCause(t *testing.T) {
 		t.Run(testCase.name, func(t *testing.T) {
 			schema := specification.Components.Schemas[testCase.schemaName].Value
 
-			refusal, isRefusal := errors.AsType[*problem.Error](validateJSONBody(schema, []byte(testCase.body)))
+			_, err := validateJSONBody(schema, []byte(testCase.body))
 
+			refusal, isRefusal := errors.AsType[*problem.Error](err)
 			require.True(t, isRefusal)
 			require.Contains(t, refusal.Fields, api.FieldError{Field: testCase.expectedField, Code: testCase.expectedCode})
 		})
@@ -50,7 +51,7 @@ func TestValidateJSONBodyAcceptsTextThatSpellsAnEscape(t *testing.T) {
 	specification, err := LoadSpecification()
 	require.NoError(t, err)
 
-	err = validateJSONBody(specification.Components.Schemas["CrewUpdate"].Value, []byte(`{"name":"C:\\u0000"}`))
+	_, err = validateJSONBody(specification.Components.Schemas["CrewUpdate"].Value, []byte(`{"name":"C:\\u0000"}`))
 
 	require.NoError(t, err)
 }
