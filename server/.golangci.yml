@@ -1,5 +1,8 @@
 version: '2'
 
+run:
+  build-tags: [load]
+
 linters:
   default: standard
   enable:
@@ -20,7 +23,7 @@ linters:
           files:
             - '**/internal/**'
             - '!$test'
-            - '!**/internal/{apitest,application,config,fieldtest,httpapi,jobs}/**'
+            - '!**/internal/{apitest,application,config,fieldtest,httpapi,jobs,loadtest}/**'
             - '!**/internal/{assistant,changefeed,export,history,reference,tableimport}/**'
           allow:
             - uptower/internal/access$
@@ -29,6 +32,7 @@ linters:
             - uptower/internal/devdatabase$
             - uptower/internal/dispatch$
             - uptower/internal/fieldrecord$
+            - uptower/internal/handover$
             - uptower/internal/identity$
             - uptower/internal/mail$
             - uptower/internal/mediastore$
@@ -50,7 +54,7 @@ linters:
           files:
             - '**/internal/**'
             - '!$test'
-            - '!**/internal/{apitest,application,fieldtest}/**'
+            - '!**/internal/{apitest,application,fieldtest,loadtest}/**'
           deny:
             - pkg: uptower/internal/application
               desc: only the entries and tests wire the application
@@ -68,6 +72,7 @@ linters:
             - { pkg: uptower/internal/devdatabase, desc: development and tests only }
             - { pkg: uptower/internal/fieldtest, desc: tests only }
             - { pkg: uptower/internal/fixture, desc: development and tests only }
+            - { pkg: uptower/internal/loadtest, desc: tests only }
 
 formatters:
   enable:

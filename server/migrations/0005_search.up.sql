@@ -91,8 +91,8 @@ CREATE TABLE history_entries (LIKE history_sources, PRIMARY KEY (id)) WITH (fill
 CREATE INDEX history_entries_time_index ON history_entries (occurred_at, id);
 CREATE INDEX history_entries_site_index ON history_entries (site_id, occurred_at, id);
 CREATE INDEX history_entries_turbine_index ON history_entries (turbine_id, occurred_at, id);
-CREATE INDEX history_entries_inspection_index ON history_entries (site_id, occurred_at, id)
-    WHERE type = 'inspection';
+CREATE INDEX history_entries_type_index ON history_entries (type, site_id, occurred_at, id)
+    WHERE type <> 'report';
 CREATE INDEX history_entries_review_index ON history_entries (site_id, occurred_at, id)
     WHERE awaiting_review;
 CREATE INDEX history_entries_task_index ON history_entries (task_id) WHERE task_id IS NOT NULL;
@@ -181,13 +181,6 @@ CREATE INDEX search_words_word_index ON search_words (word);
 CREATE INDEX search_words_trigram_index ON search_words USING gin (word gin_trgm_ops)
     WITH (fastupdate = off);
 
--- Every code that a site has used, by which the assistant tells a code from another number.
-CREATE TABLE site_error_codes (
-    code    text NOT NULL,
-    site_id uuid NOT NULL,
-    PRIMARY KEY (code, site_id)
-);
-
 CREATE FUNCTION add_search_words() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
@@ -196,7 +189,6 @@ BEGIN
     INSERT INTO search_words (word)
     SELECT lexeme FROM unnest(NEW.search_vector)
     WHERE lexeme !~ '[0-9]' AND (SELECT 1 FROM search_words WHERE word = lexeme LIMIT 1) IS NULL;
-    INSERT INTO site_error_codes SELECT unnest(NEW.error_codes), NEW.site_id ON CONFLICT DO NOTHING;
     RETURN NULL;
 END
 $$;

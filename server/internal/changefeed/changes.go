@@ -11,6 +11,7 @@ import (
 	"uptower/api"
 	"uptower/internal/access"
 	"uptower/internal/database"
+	"uptower/internal/fieldrecord"
 )
 
 // change identifies a changed or deleted record.
@@ -120,7 +121,7 @@ func buildSnapshotSQL() string {
 	return `
 		WITH unfinished_tasks AS (
 			SELECT id, source_inspection_id FROM tasks
-			WHERE site_id = $1 AND status IN ('new', 'assigned', 'accepted', 'in_progress', 'paused', 'declined')
+			WHERE site_id = $1 AND ` + fieldrecord.UnfinishedTaskSQL + `
 		), drafts AS (
 			SELECT task_id FROM reports WHERE site_id = $1 AND status = 'draft' AND (author_id = $2 OR $3)
 			UNION ALL

@@ -45,26 +45,16 @@ func (r Reader) ListOpenFindings(ctx context.Context, filter Filter, limit int) 
 				ORDER BY created_at DESC LIMIT 1
 			) AS follow_up_task_id
 		FROM (
-			SELECT failure.*, entry.occurred_at, inspection.template_version_id, count(*) OVER () AS total_count
-			FROM history_entries entry
-			JOIN inspections inspection ON inspection.id = entry.id
-			JOIN checklist_templates template ON template.id = inspection.template_version_id
-			JOIN inspection_results failure ON failure.inspection_id = entry.id AND failure.result = 'fail'
-			WHERE `+condition+` AND entry.failed_item_count > 0
-				AND NOT EXISTS (
-					SELECT FROM tasks
-					WHERE source_inspection_id = entry.id AND source_item_key = failure.item_key AND status = 'completed')
-				AND NOT EXISTS (
-					SELECT FROM history_entries later
-					JOIN inspections later_inspection ON later_inspection.id = later.id
-					JOIN checklist_templates later_template ON later_template.id = later_inspection.template_version_id
-					JOIN inspection_results later_result ON later_result.inspection_id = later.id
-					WHERE later.type = 'inspection' AND later.site_id = entry.site_id
-						AND later.turbine_id = entry.turbine_id AND later.occurred_at > entry.occurred_at
-						AND later_template.template_id = template.template_id
-						AND later_result.item_key = failure.item_key AND later_result.result IN ('pass', 'fail'))
-			ORDER BY entry.occurred_at DESC, failure.item_key LIMIT @limit
+			SELECT inspection_id, item_key, occurred_at, count(*) OVER () AS total_count
+			FROM latest_failures failure
+			JOIN history_entries entry ON entry.id = inspection_id AND entry.turbine_id = failure.turbine_id
+			WHERE `+condition+` AND NOT EXISTS (
+				SELECT FROM tasks
+				WHERE source_inspection_id = inspection_id AND source_item_key = item_key AND status = 'completed')
+			ORDER BY occurred_at DESC, item_key LIMIT @limit
 		) findings
+		JOIN inspection_results USING (inspection_id, item_key)
+		JOIN inspections ON inspections.id = inspection_id
 		JOIN checklist_templates template ON template.id = template_version_id
 		ORDER BY occurred_at DESC, item_key`, args)
 }

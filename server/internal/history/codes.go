@@ -17,7 +17,9 @@ func (r Reader) ListKnownCodes(ctx context.Context, candidates []string) ([]stri
 	codes, err := database.QueryAll(ctx, r.querier, pgx.RowTo[string], `
 		SELECT code FROM error_code_definitions WHERE code = ANY($1)
 		UNION
-		SELECT code FROM site_error_codes WHERE code = ANY($1) AND site_id = ANY($2)`, candidates, r.caller.SiteIDs)
+		SELECT code FROM unnest($1) candidate,
+			LATERAL (SELECT code FROM history_codes WHERE code = candidate AND site_id = ANY($2) LIMIT 1) used`,
+		candidates, r.caller.SiteIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list known error codes: %w", err)
 	}

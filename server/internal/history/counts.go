@@ -32,11 +32,21 @@ type ReportCount struct {
 
 // CountReports counts the reports, and lists up to limit of them.
 func (r Reader) CountReports(ctx context.Context, filter Filter, limit int) (ReportCount, error) {
-	condition, args := filter.WithTypes(api.HistoryTypeReport).buildCondition(r.caller)
+	filter = filter.WithTypes(api.HistoryTypeReport)
+	condition, args := filter.buildCondition(r.caller)
 	args["limit"] = limit
+	// The newest reports are on the turbines that reported last, so only their entries are read.
 	counts, err := queryRows[ReportCount](ctx, r, "count reports", `
-		WITH matches AS MATERIALIZED (SELECT id, occurred_at FROM history_entries entry WHERE `+condition+`)
-		SELECT count(*), ARRAY(SELECT id FROM matches entry`+newestFirst+` LIMIT @limit) AS newest_ids FROM matches`, args)
+		WITH totals AS (
+			SELECT turbine_id, sum(entry_count) AS entry_count, max(occurred_at) AS newest_at
+			FROM `+filter.selectCountSource()+` WHERE `+condition+` GROUP BY turbine_id
+		), candidates AS MATERIALIZED (
+			SELECT * FROM history_entries
+			WHERE turbine_id = ANY(ARRAY(SELECT turbine_id FROM totals ORDER BY newest_at DESC LIMIT @limit))
+		)
+		SELECT coalesce(sum(entry_count), 0)::integer AS count,
+			ARRAY(SELECT id FROM candidates entry WHERE `+condition+newestFirst+` LIMIT @limit) AS newest_ids
+		FROM totals`, args)
 	if err != nil {
 		return ReportCount{}, err
 	}
@@ -46,7 +56,8 @@ func (r Reader) CountReports(ctx context.Context, filter Filter, limit int) (Rep
 // CountCodes returns the most reported codes, or only the filter's code if it has one. Models are
 // counted apart, because a code means something else on another model.
 func (r Reader) CountCodes(ctx context.Context, filter Filter, limit int) ([]CodeCount, error) {
-	condition, args := filter.WithTypes(api.HistoryTypeReport).buildCondition(r.caller)
+	filter = filter.WithTypes(api.HistoryTypeReport)
+	condition, args := filter.buildCondition(r.caller)
 	args["code"], args["limit"] = filter.ErrorCode, limit
 	return queryRows[CodeCount](ctx, r, "count error codes", `
 		SELECT totals.code, totals.model, report_count, newest.id AS newest_report_id,
@@ -54,12 +65,11 @@ func (r Reader) CountCodes(ctx context.Context, filter Filter, limit int) ([]Cod
 		FROM (
 			SELECT code, min(model) AS model, sum(report_count)::integer AS report_count, max(newest_at) AS newest_at
 			FROM (
-				SELECT turbine_id, code, count(*) AS report_count, max(occurred_at) AS newest_at
-				FROM (SELECT turbine_id, occurred_at, unnest(error_codes) AS code FROM history_entries entry WHERE `+condition+`) codes
-				WHERE upper(@code) IN ('', code)
-				GROUP BY turbine_id, code
-			) turbine_totals
-			JOIN turbines ON turbines.id = turbine_id
+				SELECT model, error_codes, sum(entry_count) AS report_count, max(occurred_at) AS newest_at
+				FROM `+filter.selectCountSource()+` JOIN turbines ON turbines.id = turbine_id
+				WHERE `+condition+` GROUP BY model, error_codes
+			) model_totals, unnest(error_codes) code
+			WHERE upper(@code) IN ('', code)
 			GROUP BY code, lower(model)
 			ORDER BY report_count DESC, newest_at DESC, code LIMIT @limit
 		) totals
@@ -76,12 +86,14 @@ func (r Reader) CountCodes(ctx context.Context, filter Filter, limit int) ([]Cod
 // The turbine with the most entries is first.
 func (r Reader) CountByTurbine(ctx context.Context, filter Filter, query TextQuery) ([]TurbineCount, error) {
 	condition, args := filter.buildCondition(r.caller)
+	source := filter.selectCountSource()
 	if len(query.terms) > 0 {
+		source = countedEntriesSQL
 		condition += ` AND search_vector @@ @all_terms::tsquery`
 		args["all_terms"] = query.formatConjunction()
 	}
 	return queryRows[TurbineCount](ctx, r, "count entries by turbine", `
-		SELECT turbine_id, count(*) AS entry_count FROM history_entries entry WHERE `+condition+`
+		SELECT turbine_id, sum(entry_count) AS entry_count FROM `+source+` WHERE `+condition+`
 		GROUP BY turbine_id ORDER BY entry_count DESC, max(occurred_at) DESC`, args)
 }
 

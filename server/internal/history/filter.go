@@ -1,6 +1,7 @@
 package history
 
 import (
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -8,6 +9,7 @@ import (
 
 	"uptower/api"
 	"uptower/internal/access"
+	"uptower/internal/fieldrecord"
 )
 
 // Filter selects history entries. The zero value selects every task, submitted report and
@@ -35,15 +37,21 @@ type Filter struct {
 
 const siteDateSQL = `(entry.occurred_at AT TIME ZONE (SELECT timezone FROM sites WHERE id = entry.site_id))::date`
 
+const countedEntriesSQL = `(SELECT *, 1 AS entry_count FROM history_entries) entry`
+
 // An unknown model is empty, and matches no other turbine.
 const sameModelSQL = `id <> ALL(@turbine_ids)
 	AND lower(model) IN (SELECT lower(model) FROM turbines WHERE id = ANY(@turbine_ids) AND model <> '')`
+
+// An index on task_status would make every transition rewrite the entry's other index rows too.
+const unfinishedSQL = `entry.id = ANY(ARRAY(
+	SELECT id FROM tasks WHERE site_id = ANY(@caller_site_ids) AND ` + fieldrecord.UnfinishedTaskSQL + `))`
 
 // buildCondition returns a SQL condition on "history_entries entry" and its arguments. Every query
 // of this package uses it, so it is the one place that enforces what the caller may read.
 func (f Filter) buildCondition(caller access.Caller) (string, pgx.NamedArgs) {
 	args := pgx.NamedArgs{}
-	conditions := []string{buildMembership(args, "site_id", caller.FilterSites(f.SiteID))}
+	conditions := []string{f.buildSiteAndDateCondition(caller, args)}
 	addCondition := func(condition, name string, value any) {
 		conditions = append(conditions, condition)
 		args[name] = value
@@ -55,7 +63,7 @@ func (f Filter) buildCondition(caller access.Caller) (string, pgx.NamedArgs) {
 		addCondition(`(entry.turbine_id IN (SELECT id FROM turbines WHERE site_id = ANY(@caller_site_ids) AND `+condition+`)) IS TRUE`, name, value)
 	}
 
-	if !caller.IsSupervisor() {
+	if !caller.IsSupervisor() && (slices.Contains(f.Types, api.HistoryTypeDayLog) || (f.IncludeDayLogs && len(f.Types) == 0)) {
 		addCondition(`(entry.type <> 'day_log' OR entry.user_id = @user_id)`, "user_id", caller.UserID)
 	}
 	if len(f.Types) > 0 {
@@ -72,7 +80,7 @@ func (f Filter) buildCondition(caller access.Caller) (string, pgx.NamedArgs) {
 		addTurbineCondition(`lower(model) = lower(@model)`, "model", f.Model)
 	}
 	if f.Unfinished {
-		conditions = append(conditions, `entry.task_status NOT IN ('completed', 'cancelled')`)
+		addCondition(unfinishedSQL, "caller_site_ids", caller.SiteIDs)
 	}
 	if f.TaskID != nil {
 		addCondition(`entry.task_id = @task_id`, "task_id", f.TaskID)
@@ -83,14 +91,35 @@ func (f Filter) buildCondition(caller access.Caller) (string, pgx.NamedArgs) {
 	if f.AwaitingReview {
 		conditions = append(conditions, `entry.awaiting_review`)
 	}
-	// The comparison with occurred_at is wide enough for any timezone, and bounds the index scan.
+	return strings.Join(conditions, " AND "), args
+}
+
+// buildSiteAndDateCondition uses only the columns site_id and occurred_at, and adds to args.
+func (f Filter) buildSiteAndDateCondition(caller access.Caller, args pgx.NamedArgs) string {
+	condition := buildMembership(args, "site_id", caller.FilterSites(f.SiteID))
+	// The first comparison is wide enough for any timezone, and bounds the index scan. The second
+	// spares all but the entries near that bound the lookup of their timezone.
 	if f.StartDate != nil {
-		addCondition(`entry.occurred_at >= @start_date::date - 1 AND `+siteDateSQL+` >= @start_date`, "start_date", f.StartDate.Time)
+		args["start_date"] = f.StartDate.Time
+		condition += ` AND entry.occurred_at >= @start_date::date - 1
+			AND (entry.occurred_at >= @start_date + 1 OR ` + siteDateSQL + ` >= @start_date)`
 	}
 	if f.EndDate != nil {
-		addCondition(`entry.occurred_at < @end_date::date + 2 AND `+siteDateSQL+` <= @end_date`, "end_date", f.EndDate.Time)
+		args["end_date"] = f.EndDate.Time
+		condition += ` AND entry.occurred_at < @end_date::date + 2
+			AND (entry.occurred_at < @end_date OR ` + siteDateSQL + ` <= @end_date)`
 	}
-	return strings.Join(conditions, " AND "), args
+	return condition
+}
+
+// selectCountSource returns the smallest relation that has entry_count and every column of the
+// filter's condition.
+func (f Filter) selectCountSource() string {
+	if slices.Equal(f.Types, []api.HistoryType{api.HistoryTypeReport}) &&
+		f.StartDate == nil && f.EndDate == nil && f.TaskID == nil && !f.AwaitingReview && !f.Unfinished {
+		return `report_totals entry`
+	}
+	return countedEntriesSQL
 }
 
 // buildMembership uses equality for a single value, because an index scan for "= ANY" does not

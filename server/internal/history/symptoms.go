@@ -10,8 +10,8 @@ import (
 )
 
 const (
-	// symptomReportCount bounds the reports whose text one query tokenises.
-	symptomReportCount = 2000
+	// SymptomReportCount bounds the reports whose text one query tokenises.
+	SymptomReportCount = 2000
 	// symptomCandidateCount leaves room for the phrases that overlap a higher-ranked one.
 	symptomCandidateCount = 100
 )
@@ -27,14 +27,15 @@ type Symptom struct {
 // a stop word or an inflection of ignoredWords.
 func (r Reader) FindSymptoms(ctx context.Context, filter Filter, ignoredWords []string, limit int) ([]Symptom, error) {
 	condition, args := filter.WithTypes(api.HistoryTypeReport).buildCondition(r.caller)
-	args["ignored_words"], args["report_limit"], args["limit"] = ignoredWords, symptomReportCount, symptomCandidateCount
+	args["ignored_words"], args["report_limit"], args["limit"] = ignoredWords, SymptomReportCount, symptomCandidateCount
 	// A pair is more specific than either of its words, so it outranks them unless it is much rarer.
+	// IS TRUE hides the condition from the code index, where it matches a third of all entries.
 	candidates, err := queryRows[Symptom](ctx, r, "find recurring symptoms", `
 		WITH words AS (
-			SELECT id, occurred_at, word, word_index, stem
+			SELECT id, occurred_at, word, word_index, stem COLLATE "C"
 			FROM (
 				SELECT id, occurred_at, title FROM history_entries entry
-				WHERE `+condition+` AND error_codes = '{}'`+newestFirst+` LIMIT @report_limit
+				WHERE `+condition+` AND (error_codes = '{}') IS TRUE`+newestFirst+` LIMIT @report_limit
 			) entry,
 				unnest(split_search_words(title)) WITH ORDINALITY AS words (word, word_index),
 				unnest(ts_lexize('english_stem', word)) stem

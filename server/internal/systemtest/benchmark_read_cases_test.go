@@ -65,6 +65,7 @@ var readCases = []readCase{
 	{searchRead, bothScopes, "What kept failing across the fleet last year?"},
 	{searchRead, bothScopes, "Which turbines have the most faults?"},
 	{searchRead, bothScopes, "How often has the fleet had {words}?"},
+	{searchRead, bothScopes, "How often has the fleet had pitch battery?"},
 	{searchRead, bothScopes, "What is still open across the fleet?"},
 
 	{aggregateRead, bothScopes, "/turbines/{turbine}/statistics"},

@@ -18,9 +18,12 @@ func (r *retriever) collectRecurringFaults(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	symptoms, err := r.reader.FindSymptoms(ctx, r.filter, question.ListGenericWords(), listLength)
-	if err != nil {
-		return err
+	var symptoms []history.Symptom
+	// No symptom can displace a code that has more reports than FindSymptoms reads.
+	if len(codeCounts) < listLength || codeCounts[listLength-1].ReportCount < history.SymptomReportCount {
+		if symptoms, err = r.reader.FindSymptoms(ctx, r.filter, question.ListGenericWords(), listLength); err != nil {
+			return err
+		}
 	}
 
 	faults := convertCodeCounts(codeCounts)
