@@ -32,12 +32,15 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config.ConnConfig.RuntimeParams["timezone"] = "UTC"
 	// Compiling costs more than it saves on queries this short.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	// With the default 4 MB, a search for a common word loses track of its rows and rereads whole pages.
+	config.ConnConfig.RuntimeParams["work_mem"] = "32MB"
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name:  "timestamptz",
 			OID:   pgtype.TimestamptzOID,
 			Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 		})
+		connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 		return nil
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 	"crypto/sha256"
-	"encoding/json"
 	"net/http"
 	"time"
 
@@ -18,7 +17,7 @@ import (
 // repeat of the request gets the first successful response.
 func writeRecord[Record any](h *Handlers, c *gin.Context, status int, idempotencyKey *string, write func(tx *changetracking.Transaction) (Record, error)) {
 	response, err := changetracking.TransactOnce(c.Request.Context(), h.Pool, buildIdempotencyKey(c, idempotencyKey), h.Now(), write)
-	respond(c, status, json.RawMessage(response), err)
+	respondEncoded(c, status, response, err)
 }
 
 // createRecord is writeRecord for a feature function that creates a record from the JSON body.

@@ -32,5 +32,5 @@ func (h *Handlers) GetReferenceData(c *gin.Context, params api.GetReferenceDataP
 		c.Status(http.StatusNotModified)
 		return
 	}
-	respond(c, http.StatusOK, json.RawMessage(body), nil)
+	respondEncoded(c, http.StatusOK, body, nil)
 }

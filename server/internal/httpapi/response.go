@@ -26,6 +26,15 @@ func respond(c *gin.Context, status int, body any, err error) {
 	c.PureJSON(status, body)
 }
 
+// respondEncoded is respond for a body that is already JSON.
+func respondEncoded(c *gin.Context, status int, body []byte, err error) {
+	if err != nil {
+		respondError(c, err)
+		return
+	}
+	c.Data(status, jsonMediaType+"; charset=utf-8", body)
+}
+
 // respondNoContent sends a 204, or err as a problem document if it is not nil.
 func respondNoContent(c *gin.Context, err error) {
 	if err != nil {

@@ -6,12 +6,12 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
-	"strings"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"uptower/internal/assistant"
 	"uptower/internal/auth"
@@ -22,8 +22,7 @@ import (
 	"uptower/internal/problem"
 )
 
-// A smaller response fits in one packet, so compressing it only costs time. Send JSON with respond:
-// gin-contrib/gzip mislabels a smaller response that sets Content-Length, as c.Data does.
+// A smaller response fits in one packet, so compressing it only costs time.
 const minimumCompressedBytes = 1400
 
 // Gin's mode is global, and its default prints debugging output.
@@ -71,14 +70,16 @@ func NewRouter(handlers *Handlers, trustedProxies []string) (http.Handler, error
 		abortOnError(handlers.authenticateRequest),
 		abortOnError(extendTransferDeadlines),
 		abortOnError(validateRequest),
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minimumCompressedBytes), gzip.WithCustomShouldCompressFn(shouldCompress)),
-		// A panic that unwinds through gzip would be sent as a 200.
-		recoverFromPanic,
+		excludeFilesFromCompression,
 	)
 	RegisterHandlersWithOptions(routes, handlers, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, _ error, _ int) { respondError(c, problem.Invalid("parameters", "invalid")) },
 	})
-	return router, nil
+	compress, err := gzhttp.NewWrapper(gzhttp.MinSize(minimumCompressedBytes), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return compress(router), nil
 }
 
 func abortOnError(middleware func(c *gin.Context) error) gin.HandlerFunc {
@@ -89,6 +90,9 @@ func abortOnError(middleware func(c *gin.Context) error) gin.HandlerFunc {
 	}
 }
 
-func shouldCompress(c *gin.Context) bool {
-	return getOperation(c).returnsJSON && strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
+// excludeFilesFromCompression keeps the length and the byte ranges of a download.
+func excludeFilesFromCompression(c *gin.Context) {
+	if !getOperation(c).returnsJSON {
+		c.Header(gzhttp.HeaderNoCompression, "true")
+	}
 }
