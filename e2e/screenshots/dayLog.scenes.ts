@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 
 test('technician’s day log', async ({ openPhone, capture }) => {
   const phone = await openPhone(ACCOUNTS.technician);
-  await phone.tap('Day log');
+  await phone.page.getByRole('tab', { name: 'Day log' }).click();
   await expect(phone.getByText('Entries')).toBeVisible();
   await capture(phone, 'today');
 
@@ -20,7 +20,7 @@ test('technician’s day log', async ({ openPhone, capture }) => {
   await capture(phone, 'offline');
 
   await phone.restart();
-  await phone.tap('Day log');
+  await phone.page.getByRole('tab', { name: 'Day log' }).click();
   await phone.tap('Add entry');
   await phone.tap('Weather hold');
   await phone.fill('Note', 'Gusts over 15 m/s at hub height. Waited in the van at the substation.');

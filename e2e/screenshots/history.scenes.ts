@@ -19,6 +19,8 @@ test('history', async ({ openPhone, capture }) => {
   await capture(phone, 'search');
 
   await phone.setOnline(false);
+  await phone.fill('Search history', 'oil');
+  await expect(phone.getByText(/^Offline. Showing/)).toBeVisible();
   await capture(phone, 'offline');
   const restoreFailedRequests = await phone.failRequests('/history');
   await phone.setOnline(true);
