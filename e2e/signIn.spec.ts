@@ -22,7 +22,7 @@ test('acceptance check 1: enrolment is forced before any data', async ({ openPho
 
   await enterTotpCode(phone, secret, 100);
   await expect(phone.page.getByRole('alert')).toContainText('code');
-  await expect(phone.getByText('Set up 2FA')).toBeVisible();
+  await expect(phone.getByText('Set up two-factor')).toBeVisible();
   expect(dataRequests).toEqual([]);
 
   await enterTotpCode(phone, secret);

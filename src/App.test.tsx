@@ -229,11 +229,11 @@ describe('Profile', () => {
     expect(await screen.findByHintText(/correct/)).toBe(screen.getByLabelText('Current password'));
   });
 
-  it('signs out after a 2FA reset', async () => {
+  it('signs out after a two-factor reset', async () => {
     const { server } = await openProfile();
     server.respond('POST /auth/2fa/reset');
 
-    await pressControl('Reset 2FA');
+    await pressControl('Reset two-factor');
     await enterText('Password', 'correct horse');
     await enterText('6-digit code', '123456');
     await pressControl('Reset and sign out');

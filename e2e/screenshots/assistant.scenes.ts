@@ -51,7 +51,7 @@ test('opened from a turbine with a long tag', async ({ openPhone, server, captur
   await phone.failRequests('/assistant/messages');
   await phone.navigate('Assistant', { turbineId: turbine.id, question: 'What fixed E-311?' });
   await phone.getControl('Turbine: Penmanshiel 07').waitFor();
-  await phone.getByText('Couldn’t load the conversation').waitFor();
+  await phone.getByText('Messages didn’t load').waitFor();
   await capture(phone, 'error');
 });
 

@@ -42,7 +42,7 @@ test('More, Profile and the end of a session', async ({ openPhone, capture, serv
   await phone.tap('Change password');
   await capture(phone, 'change-password');
   await phone.tap('Back');
-  await phone.tap('Reset 2FA');
+  await phone.tap('Reset two-factor');
   await capture(phone, 'reset-2fa');
   await phone.tap('Back');
   await phone.tap('Sign out');

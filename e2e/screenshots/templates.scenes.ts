@@ -45,7 +45,7 @@ test('templates that fail to load', async ({ openPhone, capture }) => {
   const phone = await openPhone(ACCOUNTS.supervisor);
   await phone.failRequests('/templates');
   await phone.navigate('Templates');
-  await expect(phone.getByText('Drafts couldn’t be loaded')).toBeVisible();
+  await expect(phone.getByText('Drafts didn’t load')).toBeVisible();
   await capture(phone, 'list-error');
   await phone.fill('Search templates', 'crane');
   await capture(phone, 'no-matches');

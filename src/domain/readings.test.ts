@@ -1,4 +1,10 @@
-import { formatLimits, formatReadingValue, isOutOfRange, parseReading } from './readings';
+import {
+  describeReadingRange,
+  formatLimits,
+  formatReadingValue,
+  isOutOfRange,
+  parseReading,
+} from './readings';
 
 describe('parseReading', () => {
   it.each([
@@ -39,9 +45,20 @@ it.each([
 
 it.each([
   [{ minimum: 0, maximum: 3.5 }, '0 to 3.5'],
-  [{ minimum: 0 }, 'min 0'],
-  [{ maximum: 80 }, 'max 80'],
+  [{ minimum: 0 }, 'at least 0'],
+  [{ maximum: 80 }, 'at most 80'],
   [{}, undefined],
 ])('formats the limits %j', (limits, expectedText) => {
   expect(formatLimits({ unit: 'bar', ...limits })).toBe(expectedText);
+});
+
+it.each([
+  [2, { minimum: 0, maximum: 3.5 }, 'Within 0 to 3.5'],
+  [4, { minimum: 0, maximum: 3.5 }, 'Outside 0 to 3.5'],
+  [25, { minimum: 25 }, 'At least 25'],
+  [24, { minimum: 25 }, 'Below 25'],
+  [10, { maximum: 10 }, 'At most 10'],
+  [11, { maximum: 10 }, 'Above 10'],
+])('describes %d against the limits %j', (value, limits, expectedText) => {
+  expect(describeReadingRange(value, { unit: 'bar', ...limits })).toBe(expectedText);
 });

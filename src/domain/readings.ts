@@ -44,12 +44,25 @@ export function isOutOfRange(
   return value < minimum || value > maximum;
 }
 
-/** "1.8 to 3.5", "min 1.8" or "max 3.5"; undefined without limits. */
+/** "1.8 to 3.5", "at least 1.8" or "at most 3.5"; undefined without limits. */
 export function formatLimits({ minimum, maximum }: ReadingLimits): string | undefined {
   if (minimum === undefined) {
-    return maximum === undefined ? undefined : `max ${formatReadingValue(maximum)}`;
+    return maximum === undefined ? undefined : `at most ${formatReadingValue(maximum)}`;
   }
   return maximum === undefined
-    ? `min ${formatReadingValue(minimum)}`
+    ? `at least ${formatReadingValue(minimum)}`
     : `${formatReadingValue(minimum)} to ${formatReadingValue(maximum)}`;
+}
+
+/** "Within 1.8 to 3.5", "At least 25", "Below 25" or "Above 10". `limits` must have a limit. */
+export function describeReadingRange(value: number, limits: ReadingLimits): string {
+  const { minimum, maximum } = limits;
+  const isOutside = isOutOfRange(value, limits);
+  if (maximum === undefined) {
+    return `${isOutside ? 'Below' : 'At least'} ${formatReadingValue(minimum)}`;
+  }
+  if (minimum === undefined) {
+    return `${isOutside ? 'Above' : 'At most'} ${formatReadingValue(maximum)}`;
+  }
+  return `${isOutside ? 'Outside' : 'Within'} ${formatLimits(limits)}`;
 }

@@ -89,3 +89,9 @@ export const darkTheme: Theme = {
 export function getToneFill(theme: Theme, tone: Tone): string {
   return theme.colors[`${tone}Fill`];
 }
+
+/** Returns the outline that separates a tone's fill from the page gradient, which is as pale. */
+export function getToneOutline(theme: Theme, tone: Tone): string {
+  const hexadecimalAlpha = '29';
+  return `${theme.colors[tone]}${hexadecimalAlpha}`;
+}

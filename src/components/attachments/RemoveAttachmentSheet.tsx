@@ -17,7 +17,7 @@ export function RemoveAttachmentSheet({ item, onClose }: Props) {
     <ConfirmSheet
       visible={item !== undefined}
       title="Remove this attachment?"
-      message="It will be deleted from this record. You cannot undo this."
+      message="It will be deleted from this record. This can’t be undone."
       confirmLabel="Remove attachment"
       destructive
       onConfirm={() => item && uploads.discard(item.id).catch(showError)}

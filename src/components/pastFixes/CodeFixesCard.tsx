@@ -15,11 +15,14 @@ interface Props {
   turbineId: string;
   errorCode: ErrorCode;
   excludedReportId?: string;
+  excludedTaskId?: string;
 }
 
 /** The most relevant fix of one code, which expands to the others. */
-export function CodeFixesCard({ turbineId, errorCode, excludedReportId }: Props) {
-  const fixes = usePastFixes(turbineId, errorCode).filter(({ id }) => id !== excludedReportId);
+export function CodeFixesCard({ turbineId, errorCode, excludedReportId, excludedTaskId }: Props) {
+  const fixes = usePastFixes(turbineId, errorCode).filter(
+    ({ id, task_id }) => id !== excludedReportId && !(task_id && task_id === excludedTaskId),
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   if (fixes.length === 0) {
     return null;

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { EmptyState } from './EmptyState';
+import { useGoBackAction } from './useGoBackAction';
 
 interface Props {
   message?: string;
@@ -8,5 +9,14 @@ interface Props {
 export function AccessDeniedState({
   message = 'Only supervisors can open this. Ask yours if you need it.',
 }: Props) {
-  return <EmptyState icon={Lock} tone="neutral" title="No access" message={message} />;
+  const goBackAction = useGoBackAction();
+  return (
+    <EmptyState
+      icon={Lock}
+      tone="neutral"
+      title="No access"
+      message={message}
+      action={goBackAction}
+    />
+  );
 }

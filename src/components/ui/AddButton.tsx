@@ -19,7 +19,7 @@ export function AddButton({ label, onPress }: LabelledAction) {
   );
 }
 
-const useStyles = createThemedStyles(({ shadows }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   button: {
     position: 'absolute',
     right: spacing.gutter,
@@ -28,6 +28,7 @@ const useStyles = createThemedStyles(({ shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,
-    boxShadow: shadows.raised,
+    // The ring separates the button from a hero card that scrolls under it.
+    boxShadow: `0px 0px 0px 2px ${colors.page}, ${shadows.raised}`,
   },
 }));

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import { getToneFill, type Tone } from '../../theme/themes';
+import { getToneFill, getToneOutline, type Tone } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -16,7 +16,12 @@ interface Props {
 export function Badge({ label, icon, tone = 'neutral' }: Props) {
   const theme = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: getToneFill(theme, tone) }]}>
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: getToneFill(theme, tone), borderColor: getToneOutline(theme, tone) },
+      ]}
+    >
       {icon && <Icon icon={icon} color={tone} size={sizes.iconSmall} />}
       <AppText variant="badge" color={tone} numberOfLines={1} style={styles.label}>
         {label}
@@ -31,8 +36,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm - 1,
+    paddingVertical: spacing.xs - 1,
+    borderWidth: 1,
     borderRadius: radii.pill,
   },
   label: { flexShrink: 1 },

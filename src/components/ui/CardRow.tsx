@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Inline } from './Inline';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface Props {
   /** A `TurbineTag`, `IconTile` or `Avatar`. */
@@ -31,22 +32,27 @@ export function CardRow({
   accessibilityLabel,
   children,
 }: Props) {
+  // In a narrow window the text gets the chevron's width and a further line.
+  const isNarrow = useIsNarrowWindow();
+  const maxLineCount = isNarrow ? 3 : 2;
   return (
     <Card onPress={onPress} accessibilityLabel={accessibilityLabel} style={styles.row}>
       {leading}
       <View style={styles.content}>
-        <AppText variant="cardTitle" numberOfLines={2}>
+        <AppText variant="cardTitle" numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={2}>
+          <AppText variant="secondary" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}
         {children ? <Inline style={styles.details}>{children}</Inline> : null}
       </View>
       {trailing ??
-        (onPress && <Icon icon={ChevronRight} color="textSecondary" size={sizes.iconMedium} />)}
+        (onPress && !isNarrow && (
+          <Icon icon={ChevronRight} color="textSecondary" size={sizes.iconMedium} />
+        ))}
     </Card>
   );
 }

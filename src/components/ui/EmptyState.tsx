@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/metrics';
@@ -11,7 +11,9 @@ import { Icon } from './Icon';
 import type { LabelledAction } from './TextLink';
 import { TurbineShape } from './TurbineShape';
 
-const ILLUSTRATION_SIZE = 136;
+const ILLUSTRATION_SIZES = { regular: 136, compact: 88 };
+/** In a shorter window, the regular illustration pushes the action under the tab bar. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface Props {
   title: string;
@@ -26,11 +28,14 @@ interface Props {
 export function EmptyState({ title, message, icon, tone = 'primary', action }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const illustrationSize = ILLUSTRATION_SIZES[isCompact ? 'compact' : 'regular'];
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       <View aria-hidden style={styles.illustration}>
         <View style={styles.disc}>
-          <Svg width={ILLUSTRATION_SIZE} height={ILLUSTRATION_SIZE} viewBox="0 0 136 136">
+          <Svg width={illustrationSize} height={illustrationSize} viewBox="0 0 136 136">
             <TurbineShape
               x={30}
               y={94}
@@ -43,7 +48,7 @@ export function EmptyState({ title, message, icon, tone = 'primary', action }: P
           </Svg>
         </View>
         {icon && (
-          <View style={styles.symbol}>
+          <View style={[styles.symbol, isCompact && styles.compact]}>
             <Icon icon={icon} color={tone} />
           </View>
         )}
@@ -69,8 +74,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     gap: spacing.sm,
     padding: spacing.xxl,
   },
+  compact: { padding: spacing.sm },
   illustration: { marginBottom: spacing.sm },
-  disc: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.primaryFill },
+  disc: {
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryFill,
+    boxShadow: shadows.card,
+  },
   symbol: {
     position: 'absolute',
     right: -spacing.xs,

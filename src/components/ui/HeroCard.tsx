@@ -6,9 +6,10 @@ import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Gradient } from './Gradient';
 import { TurbineShape } from './TurbineShape';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface Props {
-  /** `solid` draws a white turbine and keeps the content clear of it. */
+  /** `solid` draws a white turbine and keeps the content clear of it, if the window has room. */
   illustration?: 'faint' | 'solid';
   /** Use `color="onHero"` for text, and the `onHero` variants of `Button` and `ProgressBar`. */
   children: ReactNode;
@@ -18,7 +19,8 @@ interface Props {
 export function HeroCard({ illustration = 'faint', children }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isSolid = illustration === 'solid';
+  const isNarrow = useIsNarrowWindow();
+  const isSolid = illustration === 'solid' && !isNarrow;
   return (
     <View style={styles.card}>
       <Gradient kind="hero" borderRadius={radii.card} />
@@ -42,13 +44,18 @@ export function HeroCard({ illustration = 'faint', children }: Props) {
           />
         </Svg>
       </View>
-      <View style={[styles.content, isSolid && styles.narrowContent]}>{children}</View>
+      <View
+        style={[styles.content, isSolid && styles.narrowContent, isNarrow && styles.fullContent]}
+      >
+        {children}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
+    justifyContent: 'center',
     minHeight: 140,
     padding: spacing.lg,
     borderRadius: radii.card,
@@ -57,5 +64,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   illustration: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '44%' },
   content: { width: '80%', gap: spacing.sm },
+  fullContent: { width: '100%' },
   narrowContent: { width: '68%' },
 }));

@@ -1,5 +1,6 @@
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import { EmptyState } from './EmptyState';
+import { useGoBackAction } from './useGoBackAction';
 
 interface Props {
   /** What is missing, capitalised: "Task". */
@@ -7,12 +8,14 @@ interface Props {
 }
 
 export function NotFoundState({ subject }: Props) {
+  const goBackAction = useGoBackAction();
   return (
     <EmptyState
       icon={FileQuestionMark}
       tone="neutral"
       title={`${subject} not found`}
       message="It may have been removed, or belong to a site you don’t have access to."
+      action={goBackAction}
     />
   );
 }

@@ -35,7 +35,13 @@ export function SectionHeading({ title, count, action, children }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
-  titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   title: { flexShrink: 1 },
   count: { flexShrink: 0 },
   // The touch target extends into the gaps around the heading.

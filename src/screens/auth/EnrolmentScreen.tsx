@@ -31,7 +31,7 @@ export function EnrolmentScreen() {
   );
 
   return (
-    <SecondFactorPage title="Set up 2FA" subtitle="Needed once, before you see any work">
+    <SecondFactorPage title="Set up two-factor" subtitle="Needed once, before you see any work">
       {codeInput =>
         enrolment ? (
           <>

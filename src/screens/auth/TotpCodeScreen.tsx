@@ -15,7 +15,7 @@ export function TotpCodeScreen() {
             {codeInput}
           </Card>
           <AppText variant="secondary" align="center">
-            Lost your authenticator? Your supervisor can reset 2FA.
+            Lost your authenticator? Your supervisor can reset it.
           </AppText>
         </>
       )}

@@ -74,7 +74,7 @@ export function DayLogDetailScreen({ route, navigation }: ScreenProps<'DayLogDet
             value={formatDuration(calculateEntryDurationMs(entry, timezone))}
           />
         )}
-        {timezoneName && <DetailRow label="Times are in" value={timezoneName} />}
+        {timezoneName && <DetailRow label="Timezone" value={timezoneName} />}
       </RowGroup>
       <AttachmentGallery title="Attachments" owner={getAttachmentOwner(entryId)} />
       {!canEdit && entry.user_id === user.id && (

@@ -1,7 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import Hash from 'lucide-react-native/icons/hash';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AddButton } from '../../components/ui/AddButton';
 import { BarHeader } from '../../components/ui/BarHeader';
 import { Chip } from '../../components/ui/Chip';
@@ -10,13 +9,12 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListPage } from '../../components/ui/ListPage';
 import { NoMatchesState } from '../../components/ui/NoMatchesState';
-import { SearchField } from '../../components/ui/SearchField';
+import { HeaderSearchField } from '../../components/ui/HeaderSearchField';
 import { formatCount } from '../../domain/formatCount';
 import { useCurrentRecords } from '../../hooks/useRecords';
 import { useErrorCodeDefinitions } from '../../hooks/useReferenceData';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme/metrics';
 import { groupByModel, searchDefinitions } from './catalogue';
 import { DefinitionRow } from './components/DefinitionRow';
 import { NoModelsPage } from './components/NoModelsPage';
@@ -53,9 +51,7 @@ export function ErrorCodesScreen({ navigation }: ScreenProps<'ErrorCodes'>) {
           >
             <IconButton icon={FileUp} label="Import codes" onPress={openImport} />
           </BarHeader>
-          <View style={styles.search}>
-            <SearchField label="Search codes" value={searchText} onChangeText={setSearchText} />
-          </View>
+          <HeaderSearchField label="Search codes" value={searchText} onChangeText={setSearchText} />
           {catalogues.length > 1 && (
             <ChipRow>
               {catalogues.map(option => (
@@ -100,7 +96,3 @@ export function ErrorCodesScreen({ navigation }: ScreenProps<'ErrorCodes'>) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-});

@@ -12,7 +12,7 @@ import { SyncBadge } from '../../components/SyncBadge';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListPage } from '../../components/ui/ListPage';
 import { NoMatchesState } from '../../components/ui/NoMatchesState';
-import { SearchField } from '../../components/ui/SearchField';
+import { HeaderSearchField } from '../../components/ui/HeaderSearchField';
 import { TabHeader } from '../../components/ui/TabHeader';
 import type { HistoryFilters } from '../../domain/historySearch';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -59,15 +59,13 @@ export function HistoryScreen() {
             <SyncBadge />
             <ExportHistoryButton filters={filters} />
           </TabHeader>
-          <View style={styles.search}>
-            <SearchField
-              label="Search history"
-              placeholder="Symptom, fix, part or reference"
-              maxLength={MAX_SEARCH_TEXT_LENGTH}
-              value={typedText}
-              onChangeText={setTypedText}
-            />
-          </View>
+          <HeaderSearchField
+            label="Search history"
+            placeholder="Symptom, fix, part or reference"
+            maxLength={MAX_SEARCH_TEXT_LENGTH}
+            value={typedText}
+            onChangeText={setTypedText}
+          />
           <HistoryFilterChips filters={chipFilters} onChange={setChipFilters} />
         </>
       }
@@ -95,7 +93,6 @@ function renderRow({ item }: { item: HistoryItem }) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
   // The gap before the empty view exists only while the banner renders.
   listHeader: { gap: spacing.md },
 });

@@ -12,7 +12,7 @@ export type AccountStatus = 'active' | 'invited' | 'unenrolled' | 'locked' | 'de
 export const accountStatusAppearances: Record<AccountStatus, Appearance> = {
   active: { label: 'Active', icon: CircleCheck, tone: 'success' },
   invited: { label: 'Invited', icon: Mail, tone: 'warning' },
-  unenrolled: { label: 'No 2FA yet', icon: ShieldAlert, tone: 'warning' },
+  unenrolled: { label: 'No two-factor yet', icon: ShieldAlert, tone: 'warning' },
   locked: { label: 'Locked', icon: Lock, tone: 'danger' },
   deactivated: { label: 'Deactivated', icon: UserX, tone: 'neutral' },
 };

@@ -50,8 +50,8 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         />
         <ListRow
           icon={ShieldCheck}
-          aria-label="Reset 2FA"
-          title="Reset 2FA"
+          aria-label="Reset two-factor"
+          title="Reset two-factor"
           subtitle="Move to a new authenticator"
           onPress={() => navigation.navigate('TotpReset')}
         />

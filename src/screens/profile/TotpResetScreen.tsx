@@ -21,14 +21,14 @@ export function TotpResetScreen() {
     defaultValues: { password: '', code: '' },
     sendRequest: async totpResetInput => {
       await resetOwnTotp({ totpResetInput }).unwrap();
-      showToast('2FA was reset. Sign in to set it up again.');
+      showToast('Two-factor was reset. Sign in to set it up again.');
       await signOut();
     },
   });
 
   return (
     <CredentialFormPage
-      title="Reset 2FA"
+      title="Reset two-factor"
       introduction="Confirm with your password and a code from your current authenticator. You’ll be signed out everywhere and set up the new one at your next sign-in."
       formError={formError}
       actions={

@@ -1,19 +1,15 @@
-import { RequestErrorState } from '../../components/RequestErrorState';
+import { InitialLoadState } from '../../components/InitialLoadState';
 import { AddButton } from '../../components/ui/AddButton';
 import { BarHeader } from '../../components/ui/BarHeader';
 import { ListPage } from '../../components/ui/ListPage';
-import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { formatCount } from '../../domain/formatCount';
 import { useSites } from '../../hooks/useReferenceData';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useIsOnline, useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { SiteRow } from './components/SiteRow';
 
 export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
   const sites = useSites();
-  const isOnline = useIsOnline();
-  const { lastError } = useSyncStatus();
   const { refresh } = useRefresh();
 
   return (
@@ -29,18 +25,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
       renderItem={({ item }) => <SiteRow site={item} />}
       onRefresh={refresh}
       // Every account has a site, so the list is empty only before the first download.
-      ListEmptyComponent={
-        lastError || !isOnline ? (
-          <RequestErrorState
-            subject="Sites"
-            error={lastError}
-            offlineMessage="Your sites download when you have signal."
-            onRetry={refresh}
-          />
-        ) : (
-          <ListSkeleton />
-        )
-      }
+      ListEmptyComponent={<InitialLoadState subject="Sites" />}
     />
   );
 }

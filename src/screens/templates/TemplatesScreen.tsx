@@ -67,7 +67,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>) {
           {error && (
             <Banner
               tone="warning"
-              title="Drafts couldn’t be loaded"
+              title="Drafts didn’t load"
               message={describeError(error)}
               action={{ label: 'Try again', onPress: refetch }}
             />

@@ -1,6 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { TurbineStatus } from '../../api/generated';
 import { FilterChip } from '../../components/FilterChip';
@@ -12,7 +11,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ListPage } from '../../components/ui/ListPage';
 import { NoMatchesState } from '../../components/ui/NoMatchesState';
 import { filterOptions } from '../../components/ui/option';
-import { SearchField } from '../../components/ui/SearchField';
+import { HeaderSearchField } from '../../components/ui/HeaderSearchField';
 import { formatCount } from '../../domain/formatCount';
 import { useCurrentRecords } from '../../hooks/useRecords';
 import { useSites } from '../../hooks/useReferenceData';
@@ -21,7 +20,6 @@ import { useCurrentUser } from '../../hooks/useSession';
 import { useTurbineOptions } from '../../hooks/useTurbineOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { listAppearanceOptions, turbineStatusAppearances } from '../../theme/appearances';
-import { spacing } from '../../theme/metrics';
 import { EmptyRegisterState } from './components/EmptyRegisterState';
 import { RegisterRow } from './components/RegisterRow';
 
@@ -58,14 +56,12 @@ export function TurbinesScreen({ navigation, route }: ScreenProps<'Turbines'>) {
               <IconButton icon={FileUp} label="Import turbines" onPress={openImport} />
             )}
           </BarHeader>
-          <View style={styles.search}>
-            <SearchField
-              label="Search turbines"
-              placeholder="Tag, model or serial"
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-          </View>
+          <HeaderSearchField
+            label="Search turbines"
+            placeholder="Tag, model or serial"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
           <ChipRow>
             {sites.length > 1 && (
               <FilterChip
@@ -110,7 +106,3 @@ export function TurbinesScreen({ navigation, route }: ScreenProps<'Turbines'>) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
-});

@@ -1,4 +1,5 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { FilterChip } from '../../../components/FilterChip';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { Page } from '../../../components/ui/Page';
@@ -8,6 +9,8 @@ import { Conversation } from './Conversation';
 
 /** A longer tag does not fit beside the title on a small phone, and gets a row of its own. */
 const MAX_INLINE_TAG_LENGTH = 8;
+/** The window width that the title and the chip need at the default text size. */
+const MIN_INLINE_WIDTH = 320;
 
 interface Props {
   headerComponent: ComponentType<{ title: string; children: ReactNode }>;
@@ -27,6 +30,8 @@ export function AssistantPage({
   const turbine = useCachedRecord('turbine', turbineId);
   const options = useTurbineOptions();
   const isTagLong = turbine !== undefined && turbine.tag.length > MAX_INLINE_TAG_LENGTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isChipInline = !isTagLong && width / fontScale >= MIN_INLINE_WIDTH;
   const scopeChip = (
     <FilterChip
       label="Turbine"
@@ -42,8 +47,8 @@ export function AssistantPage({
     <Page
       header={
         <>
-          <Header title="Assistant">{!isTagLong && scopeChip}</Header>
-          {isTagLong && <ChipRow>{scopeChip}</ChipRow>}
+          <Header title="Assistant">{isChipInline && scopeChip}</Header>
+          {!isChipInline && <ChipRow>{scopeChip}</ChipRow>}
         </>
       }
     >

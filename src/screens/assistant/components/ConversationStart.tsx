@@ -43,7 +43,7 @@ export function ConversationStart({ query, isEmpty, turbineTag }: Props) {
   if (query.error) {
     return (
       <ErrorState
-        title="Couldn’t load the conversation"
+        title="Messages didn’t load"
         message={describeError(query.error)}
         onRetry={query.refetch}
       />

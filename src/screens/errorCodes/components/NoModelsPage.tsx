@@ -1,28 +1,19 @@
 import Hash from 'lucide-react-native/icons/hash';
-import { describeError } from '../../../api/errorMessages';
+import { InitialLoadState } from '../../../components/InitialLoadState';
 import { BarHeader } from '../../../components/ui/BarHeader';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { ErrorState } from '../../../components/ui/ErrorState';
-import { ListSkeleton } from '../../../components/ui/ListSkeleton';
 import { ScrollPage } from '../../../components/ui/ScrollPage';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useRefresh } from '../../../hooks/useRefresh';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 
 /** The catalogue before the first download, or while no turbine has a model. */
 export function NoModelsPage() {
   const navigation = useAppNavigation();
-  const { isInitialLoad, lastError } = useSyncStatus();
-  const { refresh } = useRefresh();
+  const { isInitialLoad } = useSyncStatus();
 
   return (
     <ScrollPage header={<BarHeader title="Error codes" />}>
-      {isInitialLoad &&
-        (lastError ? (
-          <ErrorState message={describeError(lastError)} onRetry={refresh} />
-        ) : (
-          <ListSkeleton />
-        ))}
+      {isInitialLoad && <InitialLoadState subject="Error codes" />}
       {!isInitialLoad && (
         <EmptyState
           icon={Hash}

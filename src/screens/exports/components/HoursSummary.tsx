@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { InitialLoadState } from '../../../components/InitialLoadState';
 import { AppText } from '../../../components/ui/AppText';
 import { Banner } from '../../../components/ui/Banner';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -12,6 +13,7 @@ import { formatDuration } from '../../../domain/siteTime';
 import { useCacheStartDate } from '../../../hooks/useCacheStartDate';
 import { useAllRecords, useIsHistoryLoaded } from '../../../hooks/useRecords';
 import { useSiteTimezone } from '../../../hooks/useReferenceData';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { dayLogCategoryAppearances } from '../../../theme/appearances';
 import type { Period } from '../periods';
 
@@ -24,6 +26,7 @@ interface Props {
 export function HoursSummary({ siteId, period: { startDate, endDate } }: Props) {
   const allEntries = useAllRecords('day_log');
   const isLoaded = useIsHistoryLoaded();
+  const { isInitialLoad } = useSyncStatus();
   const cacheStartDate = useCacheStartDate();
   const timezone = useSiteTimezone(siteId);
   const { totals, unsyncedCount } = useMemo(() => {
@@ -40,6 +43,9 @@ export function HoursSummary({ siteId, period: { startDate, endDate } }: Props) 
     return (
       <Banner message="This phone has no totals that far back. The file covers the whole period." />
     );
+  }
+  if (isInitialLoad) {
+    return <InitialLoadState subject="Hours" />;
   }
   if (!isLoaded) {
     return <ListSkeleton />;

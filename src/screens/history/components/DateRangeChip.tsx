@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { DateField } from '../../../components/DateField';
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
-import { Inline } from '../../../components/ui/Inline';
+import { ChoiceGroup } from '../../../components/ui/ChoiceGroup';
 import { Sheet } from '../../../components/ui/Sheet';
 import { getSiteDate } from '../../../domain/siteTime';
 import { useNow } from '../../../hooks/useClock';
@@ -58,16 +58,16 @@ export function DateRangeChip({ siteId, value, onChange }: Props) {
           </>
         }
       >
-        <Inline>
-          {listDateRangePresets(today).map(({ label, startDate }) => (
-            <Chip
-              key={label}
-              label={label}
-              selected={label === formatDateRange(range, today)}
-              onPress={() => applyRange({ ...OPEN_RANGE, startDate })}
-            />
-          ))}
-        </Inline>
+        <ChoiceGroup
+          label="Period"
+          columnCount={2}
+          options={listDateRangePresets(today).map(({ label, startDate }) => ({
+            label,
+            value: startDate,
+          }))}
+          value={range.endDate ? undefined : range.startDate}
+          onChange={startDate => applyRange({ ...OPEN_RANGE, startDate })}
+        />
         <DateField
           label="From"
           placeholder="The first record"

@@ -58,7 +58,7 @@ export function ErrorCodeFilterChip({ value, onChange }: Props) {
         <TextField
           autoFocus
           label="Error code"
-          hint="The whole code: 10 does not find 100070."
+          hint="Enter the whole code, such as E-104."
           error={error}
           value={typedCode}
           onChangeText={text => setTypedCode(normalizeErrorCode(text.trim()))}

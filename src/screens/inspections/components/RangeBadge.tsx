@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReadingLimits } from '../../../api/generated';
 import { Badge } from '../../../components/ui/Badge';
-import { formatLimits, isOutOfRange } from '../../../domain/readings';
+import { describeReadingRange, formatLimits, isOutOfRange } from '../../../domain/readings';
 
 interface Props {
   /** Absent until a valid reading is typed. */
@@ -20,9 +20,10 @@ export function RangeBadge({ value, limits }: Props) {
   if (value === undefined) {
     return <Badge icon={Gauge} label={`Expect ${limitsText}`} />;
   }
+  const label = describeReadingRange(value, limits);
   return isOutOfRange(value, limits) ? (
-    <Badge icon={TriangleAlert} tone="danger" label={`Outside ${limitsText}`} />
+    <Badge icon={TriangleAlert} tone="danger" label={label} />
   ) : (
-    <Badge icon={Check} tone="success" label={`Within ${limitsText}`} />
+    <Badge icon={Check} tone="success" label={label} />
   );
 }

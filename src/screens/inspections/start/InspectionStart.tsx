@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { InitialLoadState } from '../../../components/InitialLoadState';
 import { Banner } from '../../../components/ui/Banner';
 import { BarHeader } from '../../../components/ui/BarHeader';
 import { DetailSkeleton } from '../../../components/ui/DetailSkeleton';
@@ -6,6 +7,7 @@ import { ScrollPage } from '../../../components/ui/ScrollPage';
 import { compareByUpdateDescending } from '../../../domain/checklists';
 import { useRecord } from '../../../hooks/useRecord';
 import { useCurrentRecords } from '../../../hooks/useRecords';
+import { useTemplates } from '../../../hooks/useReferenceData';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { ChecklistChooser } from './ChecklistChooser';
@@ -22,7 +24,8 @@ interface Props {
 export function InspectionStart({ taskId, turbineId, onOpen }: Props) {
   const user = useCurrentUser();
   const { record: task, status: taskStatus } = useRecord('task', taskId);
-  const { isInitialLoad, lastError } = useSyncStatus();
+  const { isInitialLoad } = useSyncStatus();
+  const hasTemplates = useTemplates().length > 0;
   const ownDrafts = useCurrentRecords('inspection')
     .filter(({ status, inspector_id }) => status === 'draft' && inspector_id === user.id)
     .sort(compareByUpdateDescending);
@@ -44,13 +47,19 @@ export function InspectionStart({ taskId, turbineId, onOpen }: Props) {
   useEffect(() => openTaskInspection(), [isPredetermined]);
 
   const isLoading =
-    (isInitialLoad && !lastError) || (taskId !== undefined && taskStatus === 'loading');
+    (isPredetermined && !errorMessage) || (taskId !== undefined && taskStatus === 'loading');
+  const header = <BarHeader leading="close" title="New inspection" subtitle={task?.title} />;
+  if (isInitialLoad && !hasTemplates) {
+    return (
+      <ScrollPage header={header}>
+        <InitialLoadState subject="Checklists" />
+      </ScrollPage>
+    );
+  }
   return (
-    <ScrollPage
-      header={<BarHeader leading="close" title="New inspection" subtitle={task?.title} />}
-    >
+    <ScrollPage header={header}>
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      {isLoading || (isPredetermined && !errorMessage) ? (
+      {isLoading ? (
         <DetailSkeleton />
       ) : (
         <ChecklistChooser

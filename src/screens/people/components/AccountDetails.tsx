@@ -17,11 +17,15 @@ export function AccountDetails({ account }: Props) {
 
   return (
     <RowGroup>
+      <DetailRow label="Email" value={user.email} />
       <DetailRow
         label={sites.length === 1 ? 'Site' : 'Sites'}
         value={sites.map(site => site.name).join(', ')}
       />
-      <DetailRow label="Crew" value={user.crew_id ? (crew?.name ?? 'At another site') : 'None'} />
+      <DetailRow
+        label="Crew"
+        value={user.crew_id ? (crew?.name ?? 'At another site') : 'No crew'}
+      />
       <DetailRow
         label="Last sign-in"
         value={lastSignedInAt ? formatTimeAgo(lastSignedInAt, now) : 'Never'}

@@ -1,11 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-
 import { FilterChip } from '../../../components/FilterChip';
 import { ChipRow } from '../../../components/ui/ChipRow';
-import { SearchField } from '../../../components/ui/SearchField';
+import { HeaderSearchField } from '../../../components/ui/HeaderSearchField';
 import { useSites } from '../../../hooks/useReferenceData';
 import { listAppearanceOptions, roleAppearances } from '../../../theme/appearances';
-import { spacing } from '../../../theme/metrics';
 import { accountStatusAppearances } from '../accountStatus';
 import type { AccountFilters } from '../filterAccounts';
 
@@ -22,14 +19,12 @@ export function AccountFilterBar({ filters, onChange }: Props) {
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label="Search people"
-          placeholder="Name or email"
-          value={filters.searchText}
-          onChangeText={searchText => onChange({ ...filters, searchText })}
-        />
-      </View>
+      <HeaderSearchField
+        label="Search people"
+        placeholder="Name or email"
+        value={filters.searchText}
+        onChangeText={searchText => onChange({ ...filters, searchText })}
+      />
       <ChipRow>
         {sites.length > 1 && (
           <FilterChip
@@ -58,7 +53,3 @@ export function AccountFilterBar({ filters, onChange }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
-});

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import type { Account } from '../../../api/generated';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
@@ -17,14 +15,9 @@ export function AccountHero({ account }: Props) {
 
   return (
     <HeroCard>
-      <View>
-        <AppText role="heading" variant="heading" color="onHero">
-          {user.display_name}
-        </AppText>
-        <AppText selectable color="onHero">
-          {user.email}
-        </AppText>
-      </View>
+      <AppText role="heading" variant="heading" color="onHero">
+        {user.display_name}
+      </AppText>
       <Inline>
         <Badge {...roleAppearances[user.role]} />
         <Badge {...accountStatusAppearances[getAccountStatus(account)]} />

@@ -15,6 +15,9 @@ import { useNow } from '../../../hooks/useClock';
 import { useErrorCodeDescriptions } from '../../../hooks/useErrorCodeDescriptions';
 import { usePerson, useSiteTimezone } from '../../../hooks/useReferenceData';
 
+/** A longer problem is shown as a paragraph. */
+const MAX_HEADING_LENGTH = 100;
+
 interface Props {
   content: ReportContent;
   siteId: string;
@@ -29,9 +32,16 @@ export function ReportContentView({ content, siteId, authorId }: Props) {
   const codeDescriptions = useErrorCodeDescriptions(content.turbine_id);
   const timezoneName = describeTimezone(timezone, content.started_at);
   const durationMs = toMilliseconds(content.ended_at) - toMilliseconds(content.started_at);
+  const { problem = '' } = content;
+  const isProblemLong = problem.length > MAX_HEADING_LENGTH;
 
   return (
     <>
+      {problem !== '' && !isProblemLong && (
+        <AppText selectable role="heading" variant="heading">
+          {problem}
+        </AppText>
+      )}
       <TurbineRow turbineId={content.turbine_id} />
       <RowGroup>
         <DetailRow stacked label="Error codes" value={content.error_codes.length ? '' : 'No code'}>
@@ -42,7 +52,7 @@ export function ReportContentView({ content, siteId, authorId }: Props) {
             </Inline>
           ))}
         </DetailRow>
-        {content.problem ? <DetailRow stacked label="Problem" value={content.problem} /> : null}
+        {isProblemLong && <DetailRow stacked label="Problem" value={problem} />}
         <DetailRow stacked label="Solution applied" value={content.solution || 'Not written yet'} />
         {content.parts ? <DetailRow stacked label="Parts used" value={content.parts} /> : null}
       </RowGroup>
@@ -50,7 +60,7 @@ export function ReportContentView({ content, siteId, authorId }: Props) {
         <DetailRow label="Start" value={formatDateTime(content.started_at, timezone, now)} />
         <DetailRow label="End" value={formatDateTime(content.ended_at, timezone, now)} />
         <DetailRow label="Duration" value={formatDuration(durationMs)} />
-        {timezoneName && <DetailRow label="Times are in" value={timezoneName} />}
+        {timezoneName && <DetailRow label="Timezone" value={timezoneName} />}
         {author && <DetailRow label="Written by" value={author.display_name} />}
       </RowGroup>
     </>

@@ -53,7 +53,7 @@ export function ReadingCard({ series, timezone }: Props) {
           <AppText variant="cardTitle">{text}</AppText>
           {limitsText && (
             <AppText variant="secondary">
-              Limits: {limitsText} {limits.unit}
+              Expect {limitsText} {limits.unit}
             </AppText>
           )}
         </View>

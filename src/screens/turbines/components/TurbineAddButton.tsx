@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
 import type { Turbine } from '../../../api/generated';
+import { newRecordTiles } from '../../../components/newRecordTiles';
 import { AddButton } from '../../../components/ui/AddButton';
 import { TileSheet } from '../../../components/ui/TileSheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../../hooks/useSession';
-import { historyTypeAppearances } from '../../../theme/appearances';
 
 const DESTINATIONS = [
-  { ...historyTypeAppearances.report, label: 'Write report', route: 'ReportEditor' },
-  { ...historyTypeAppearances.inspection, label: 'Start inspection', route: 'InspectionRun' },
-  { ...historyTypeAppearances.day_log, label: 'Log activity', route: 'DayLogEditor' },
-  { ...historyTypeAppearances.task, label: 'New task', route: 'TaskEditor' },
+  { ...newRecordTiles.report, route: 'ReportEditor' },
+  { ...newRecordTiles.dayLogEntry, route: 'DayLogEditor' },
+  { ...newRecordTiles.inspection, route: 'InspectionRun' },
+  { ...newRecordTiles.task, route: 'TaskEditor' },
 ] as const;
 
 interface Props {
