@@ -8,6 +8,7 @@ import { Inline } from '../ui/Inline';
 import { FailedUploadsBanner } from './FailedUploadsBanner';
 import { FileRow } from './FileRow';
 import { MediaTile } from './MediaTile';
+import { RefusedRemovalBanner } from './RefusedRemovalBanner';
 import { RemoveAttachmentSheet } from './RemoveAttachmentSheet';
 
 interface Props {
@@ -48,6 +49,7 @@ export function AttachmentList({ owner, items, removalScope }: Props) {
         />
       ))}
       <FailedUploadsBanner items={items} />
+      <RefusedRemovalBanner items={items} />
       <RemoveAttachmentSheet item={itemToRemove} onClose={() => setItemToRemove(undefined)} />
     </View>
   );

@@ -5,6 +5,7 @@ import { MEGABYTE } from '../../domain/attachments';
 import { attachmentScreens } from '../../navigation/groups/attachments';
 import { RootStack } from '../../navigation/RootStack';
 import { createTestReport } from '../../testing/factories';
+import { FakeApiServer } from '../../testing/FakeApiServer';
 import {
   createRefusal,
   createTestAttachment,
@@ -16,12 +17,14 @@ interface Options {
   attachments?: Attachment[];
   canRemoveUploaded?: boolean;
   isOnline?: boolean;
+  server?: FakeApiServer;
 }
 
 async function renderField({
   attachments = [],
   canRemoveUploaded = true,
   isOnline = false,
+  server,
 }: Options = {}) {
   const report = createTestReport({ attachments });
   const owner = { type: 'report', id: report.id, recordId: report.id } as const;
@@ -32,7 +35,7 @@ async function renderField({
       </RootStack.Screen>
       {attachmentScreens}
     </RootStack.Navigator>,
-    { records: { report: [report] }, isOnline },
+    { records: { report: [report] }, isOnline, server },
   );
   return services;
 }
@@ -175,6 +178,35 @@ describe('the field', () => {
     expect(sharing.openedFiles.map(({ uri }) => fileStorage.readFile(uri).content)).toEqual([
       'analysis',
     ]);
+  });
+});
+
+describe('a removal that the server refuses', () => {
+  async function removeFile() {
+    const server = new FakeApiServer();
+    server.refuse('DELETE /attachments/*', { status: 409, code: 'already_submitted' });
+    await renderField({
+      attachments: [createTestAttachment({ kind: 'file', file_name: 'oil.pdf' })],
+      isOnline: true,
+      server,
+    });
+    await pressButtons('Remove oil.pdf', 'Remove attachment');
+  }
+
+  it('says why the attachment is back', async () => {
+    await removeFile();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /1 attachment could not be removed.*already submitted/,
+    );
+  });
+
+  it('can be dismissed', async () => {
+    await removeFile();
+
+    await pressButtons('Dismiss');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 });
 
