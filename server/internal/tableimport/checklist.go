@@ -18,7 +18,6 @@ import (
 )
 
 const (
-	maxItemCount        = 2000
 	maxSectionCount     = 200
 	defaultSectionTitle = "General"
 )
@@ -133,8 +132,8 @@ func (c *checklist) findItem(identity itemIdentity) *api.ChecklistItem {
 
 // checkCapacity rejects a row whose item or section would exceed the limits of a template.
 func (c *checklist) checkCapacity(row *row, sectionTitle string) {
-	if c.itemCount >= maxItemCount {
-		row.reject(textField, "too_many", "A checklist has at most %d items.", maxItemCount)
+	if c.itemCount >= template.MaximumItemCount {
+		row.reject(textField, "too_many", "A checklist has at most %d items.", template.MaximumItemCount)
 	}
 	if _, exists := c.sectionIndexes[foldText(sectionTitle)]; !exists && len(c.sections) >= maxSectionCount {
 		row.reject(sectionField, "too_many", "A checklist has at most %d sections.", maxSectionCount)

@@ -3,6 +3,9 @@ package tablereader
 import (
 	"cmp"
 	"fmt"
+	"slices"
+	"strings"
+	"unicode"
 )
 
 // headerSearchRowCount is the number of leading non-empty rows that can be the header.
@@ -41,6 +44,38 @@ func findHeader(rows []Row, fields []Field) headerCandidate {
 		}
 	}
 	return best
+}
+
+// trimToHeader returns rows from their header on. A file without one gets an empty header, so that
+// its first row stays data.
+func trimToHeader(rows []Row, fields []Field) []Row {
+	candidate := findHeader(rows, fields)
+	tableRows := rows[candidate.rowIndex:]
+	if len(rows) == 0 || candidate.matchedFieldCount > 0 || isProbableHeader(tableRows[0], tableRows[1:], fields) {
+		return tableRows
+	}
+	return slices.Insert(rows, 0, Row{})
+}
+
+// isProbableHeader judges a row in which no cell equals a synonym. In doubt the row is data, because
+// the preview shows a header that was taken for data, and nothing shows the reverse.
+func isProbableHeader(row Row, followingRows []Row, fields []Field) bool {
+	partialMatches := map[string]int{}
+	assignColumns(partialMatches, row.cells, fields, partialMatch)
+	if row.hasDigit() {
+		return len(partialMatches) > 1
+	}
+	digitRowCount := 0
+	for _, followingRow := range followingRows {
+		if followingRow.hasDigit() {
+			digitRowCount++
+		}
+	}
+	return len(partialMatches) > 0 || 2*digitRowCount > len(followingRows)
+}
+
+func (row Row) hasDigit() bool {
+	return slices.ContainsFunc(row.cells, func(cell string) bool { return strings.ContainsFunc(cell, unicode.IsDigit) })
 }
 
 // readBestVariant reads up to rowLimit rows with the variant, a delimiter or a worksheet, whose

@@ -78,11 +78,11 @@ func Read(source io.Reader, fields []Field) (Table, error) {
 		return Table{}, err
 	}
 
-	headerIndex := findHeader(rows, fields).rowIndex
-	if len(rows)-headerIndex-1 > MaxRowCount {
+	rows = trimToHeader(rows, fields)
+	if len(rows)-1 > MaxRowCount {
 		return Table{}, ErrTooManyRows
 	}
-	rows = removeLayoutRows(rows[headerIndex:])
+	rows = removeLayoutRows(rows)
 	if len(rows) <= 1 {
 		return Table{}, ErrNoRows
 	}

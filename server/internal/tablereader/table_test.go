@@ -89,6 +89,24 @@ func TestReadTakesFirstWidestRowAsHeaderWithoutSynonyms(t *testing.T) {
 	assert.Equal(t, []string{"Anlage", "Nummer"}, table.Headers)
 }
 
+func TestReadKeepsEveryRowOfAFileWithoutHeader(t *testing.T) {
+	contentByFirstCell := map[string]string{
+		"T-01":                "T-01;MM92;41\nT-02;MM92;42\n",
+		"T-03":                "T-03,MM92\nT-04,MM92,44\n",
+		"104":                 "104,Serial link lost\n105,Pitch fault\n",
+		"Check the oil level": "Check the oil level\nGrease the yaw ring\n",
+	}
+	for expectedFirstCell, content := range contentByFirstCell {
+		t.Run(expectedFirstCell, func(t *testing.T) {
+			table := readTable(t, content)
+
+			require.Len(t, table.Rows, 2)
+			assert.Equal(t, expectedFirstCell, table.Rows[0].Cell(0))
+			assert.Equal(t, "Column 1", table.Headers[0])
+		})
+	}
+}
+
 func TestReadNamesBlankAndRepeatedColumns(t *testing.T) {
 	table := readTable(t, "tag,,tag\na,b,c,d\n")
 
@@ -143,7 +161,7 @@ func FuzzRead(f *testing.F) {
 			require.NotEmpty(t, header)
 			require.NotContains(t, table.Headers[:columnIndex], header)
 		}
-		previousRowNumber := 1
+		previousRowNumber := 0
 		for _, row := range table.Rows {
 			require.Greater(t, row.Number, previousRowNumber)
 			previousRowNumber = row.Number

@@ -8,7 +8,8 @@ import (
 	"uptower/internal/problem"
 )
 
-const maximumItemCount = 2000
+// MaximumItemCount applies to all sections of a version together.
+const MaximumItemCount = 2000
 
 func validateFields(fields api.TemplateFields) error {
 	var fieldErrors problem.FieldErrors
@@ -18,7 +19,7 @@ func validateFields(fields api.TemplateFields) error {
 		itemCount += len(section.Items)
 	}
 	switch {
-	case itemCount > maximumItemCount:
+	case itemCount > MaximumItemCount:
 		fieldErrors.Add("sections", "too_many")
 	case itemCount == 0 && fields.Published:
 		fieldErrors.Add("sections", "required")
