@@ -27,7 +27,7 @@ func BenchmarkConcurrentVideoUploads(b *testing.B) {
 		var group sync.WaitGroup
 		for range uploadCount {
 			group.Go(func() {
-				assert.Equal(b, http.StatusCreated, streamUpload(b, site.author, video.withNewID(), videoSizeBytes).Status)
+				assert.Equal(b, http.StatusCreated, streamUpload(b, site.Technician, video.withNewID(), videoSizeBytes).Status)
 			})
 		}
 		group.Wait()

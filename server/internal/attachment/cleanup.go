@@ -15,14 +15,9 @@ import (
 // A younger object without an attachment may belong to an upload in progress.
 const minimumUnusedObjectAge = time.Hour
 
-// Cleaner is the periodic job that frees the space of removed attachments.
-type Cleaner struct {
-	Store *mediastore.Store
-}
-
 // DeleteUnused deletes the attachments of deleted records, and then every object that no
 // attachment refers to.
-func (c Cleaner) DeleteUnused(ctx context.Context, pool *pgxpool.Pool, now time.Time) error {
+func DeleteUnused(ctx context.Context, pool *pgxpool.Pool, store *mediastore.Store, now time.Time) error {
 	_, err := pool.Exec(ctx, `
 		DELETE FROM attachments
 		WHERE NOT EXISTS (SELECT FROM reports WHERE id = owner_id)
@@ -39,7 +34,7 @@ func (c Cleaner) DeleteUnused(ctx context.Context, pool *pgxpool.Pool, now time.
 		return fmt.Errorf("list unused objects: %w", err)
 	}
 	for _, objectKey := range objectKeys {
-		if err := deleteObjectIfUnused(ctx, pool, c.Store, objectKey); err != nil {
+		if err := deleteObjectIfUnused(ctx, pool, store, objectKey); err != nil {
 			return err
 		}
 	}

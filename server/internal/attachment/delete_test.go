@@ -19,7 +19,7 @@ func TestDeleteRemovesAnAttachmentFromADraft(t *testing.T) {
 	site.storeUpload(upload)
 	original := site.getReport(upload.ownerID)
 
-	site.author.Delete(upload.getPath()).RequireStatus(http.StatusOK)
+	site.Technician.Delete(upload.getPath()).RequireStatus(http.StatusOK)
 
 	updated := site.getReport(upload.ownerID)
 	assert.Empty(t, updated.Attachments)
@@ -30,7 +30,7 @@ func TestDeleteSucceedsForAMissingAttachment(t *testing.T) {
 	t.Parallel()
 	site := newTestSite(t)
 
-	site.author.Delete("/attachments/" + uuid.NewString()).RequireStatus(http.StatusOK)
+	site.Technician.Delete("/attachments/" + uuid.NewString()).RequireStatus(http.StatusOK)
 }
 
 func TestDeleteRefusesASubmittedReport(t *testing.T) {
@@ -39,7 +39,7 @@ func TestDeleteRefusesASubmittedReport(t *testing.T) {
 	upload := site.buildReportPhoto("submitted")
 	site.storeUpload(upload)
 
-	site.author.Delete(upload.getPath()).RequireProblem(http.StatusConflict, "already_submitted")
+	site.Technician.Delete(upload.getPath()).RequireProblem(http.StatusConflict, "already_submitted")
 }
 
 func TestDeleteRefusesAnyoneButTheAuthor(t *testing.T) {
@@ -48,7 +48,7 @@ func TestDeleteRefusesAnyoneButTheAuthor(t *testing.T) {
 	upload := site.buildReportPhoto("draft")
 	site.storeUpload(upload)
 
-	site.supervisor.Delete(upload.getPath()).RequireStatus(http.StatusForbidden)
+	site.Supervisor.Delete(upload.getPath()).RequireStatus(http.StatusForbidden)
 }
 
 func TestDeleteFromADayLogIsJudgedByOccurredAt(t *testing.T) {
@@ -58,10 +58,10 @@ func TestDeleteFromADayLogIsJudgedByOccurredAt(t *testing.T) {
 	site.storeUpload(upload)
 	sameDay := site.Clock.Now().Format(time.RFC3339)
 	site.Clock.Advance(24 * time.Hour)
-	site.author.RenewSession()
+	site.Technician.RenewSession()
 
-	site.author.Delete(upload.getPath()).RequireFieldError("occurred_at", "day_closed")
-	site.author.Delete(upload.getPath() + "?occurred_at=" + sameDay).RequireStatus(http.StatusOK)
+	site.Technician.Delete(upload.getPath()).RequireFieldError("occurred_at", "day_closed")
+	site.Technician.Delete(upload.getPath() + "?occurred_at=" + sameDay).RequireStatus(http.StatusOK)
 }
 
 func TestCleanupDeletesOnlyTheFilesOfDeletedRecords(t *testing.T) {
@@ -73,8 +73,8 @@ func TestCleanupDeletesOnlyTheFilesOfDeletedRecords(t *testing.T) {
 	expectedFiles := site.listMediaFiles()
 	upload := site.buildReportPhoto("draft")
 	site.storeUpload(upload)
-	site.author.Get(upload.getPath() + "?variant=thumbnail").RequireStatus(http.StatusOK)
-	site.author.Delete("/reports/" + upload.ownerID.String()).RequireStatus(http.StatusOK)
+	site.Technician.Get(upload.getPath() + "?variant=thumbnail").RequireStatus(http.StatusOK)
+	site.Technician.Delete("/reports/" + upload.ownerID.String()).RequireStatus(http.StatusOK)
 
 	site.Clock.Advance(time.Hour)
 	site.RunJobs()
@@ -93,13 +93,13 @@ func TestCleanupKeepsAnObjectThatAHandoverCopyShares(t *testing.T) {
 		INSERT INTO attachments (id, owner_type, owner_id, kind, file_name, object_key, mime, size_bytes, sha256)
 		SELECT $2, owner_type, $3, kind, file_name, object_key, mime, size_bytes, sha256 FROM attachments WHERE id = $1`,
 		original.ID, handoverCopy.id, handoverCopy.ownerID)
-	site.author.Delete("/inspections/" + originalInspectionID.String()).RequireStatus(http.StatusOK)
+	site.Technician.Delete("/inspections/" + originalInspectionID.String()).RequireStatus(http.StatusOK)
 
 	site.Clock.Advance(time.Hour)
 	site.RunJobs()
 
 	assert.Equal(t, 1, site.CountRows("attachments"))
-	assert.Equal(t, handoverCopy.content, site.author.Get(handoverCopy.getPath()).Body)
+	assert.Equal(t, handoverCopy.content, site.Technician.Get(handoverCopy.getPath()).Body)
 }
 
 func TestCleanupDeletesThePartialFileOfACrashAfterAnHour(t *testing.T) {

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"image/jpeg"
 	"net/http"
+	"path/filepath"
 	"testing"
 
 	"github.com/google/uuid"
@@ -19,7 +20,7 @@ func TestDownloadReturnsTheUploadedBytes(t *testing.T) {
 	upload := site.buildReportPhoto("submitted")
 	site.storeUpload(upload)
 
-	response := site.supervisor.Get(upload.getPath())
+	response := site.Supervisor.Get(upload.getPath())
 
 	assert.Equal(t, upload.content, response.Body)
 	assert.Equal(t, "image/jpeg", response.Header.Get("Content-Type"))
@@ -31,7 +32,7 @@ func TestDownloadReturnsTheRequestedRange(t *testing.T) {
 	upload := site.buildReportPhoto("submitted")
 	site.storeUpload(upload)
 
-	response := site.supervisor.WithHeader("Range", "bytes=10-99").Get(upload.getPath())
+	response := site.Supervisor.WithHeader("Range", "bytes=10-99").Get(upload.getPath())
 
 	response.RequireStatus(http.StatusPartialContent)
 	assert.Equal(t, upload.content[10:100], response.Body)
@@ -44,7 +45,7 @@ func TestDownloadStopsABrowserFromRunningTheFile(t *testing.T) {
 	upload.kind, upload.fileName, upload.content = "file", "Süd log.html", []byte("<html><p>Controller log</p></html>")
 	site.storeUpload(upload)
 
-	header := site.supervisor.Get(upload.getPath()).Header
+	header := site.Supervisor.Get(upload.getPath()).Header
 
 	assert.Equal(t, "attachment; filename*=utf-8''S%C3%BCd%20log.html", header.Get("Content-Disposition"))
 	assert.Equal(t, "default-src 'none'; sandbox", header.Get("Content-Security-Policy"))
@@ -54,7 +55,7 @@ func TestDownloadStopsABrowserFromRunningTheFile(t *testing.T) {
 func TestDownloadAccessFollowsTheRecord(t *testing.T) {
 	t.Parallel()
 	site := newTestSite(t)
-	colleague := site.CreateTechnician(site.siteID)
+	colleague := site.CreateTechnician(site.ID)
 	outsider := site.CreateSupervisor(site.CreateSite("Coyote Bluff", "America/Chicago").ID)
 	tests := []struct {
 		name           string
@@ -63,8 +64,8 @@ func TestDownloadAccessFollowsTheRecord(t *testing.T) {
 		expectedStatus int
 	}{
 		{"colleague reads a submitted report", site.buildReportPhoto("submitted"), colleague, http.StatusOK},
-		{"supervisor reads a draft", site.buildReportPhoto("draft"), site.supervisor, http.StatusOK},
-		{"supervisor reads a day log", site.buildDayLogPhoto(), site.supervisor, http.StatusOK},
+		{"supervisor reads a draft", site.buildReportPhoto("draft"), site.Supervisor, http.StatusOK},
+		{"supervisor reads a day log", site.buildDayLogPhoto(), site.Supervisor, http.StatusOK},
 		{"colleague cannot read a draft report", site.buildReportPhoto("draft"), colleague, http.StatusNotFound},
 		{"colleague cannot read a draft inspection", site.buildInspectionPhoto(uuid.New()), colleague, http.StatusNotFound},
 		{"colleague cannot read a day log", site.buildDayLogPhoto(), colleague, http.StatusNotFound},
@@ -86,11 +87,23 @@ func TestThumbnailIsASmallJPEG(t *testing.T) {
 	upload := site.buildReportPhoto("submitted")
 	site.storeUpload(upload)
 
-	response := site.author.Get(upload.getPath() + "?variant=thumbnail")
+	response := site.Technician.Get(upload.getPath() + "?variant=thumbnail")
 
 	config, err := jpeg.DecodeConfig(bytes.NewReader(response.Body))
 	require.NoError(t, err)
 	assert.Equal(t, 640, config.Width)
+}
+
+func TestJobRendersThumbnailsBeforeTheyAreRequested(t *testing.T) {
+	t.Parallel()
+	site := newTestSite(t)
+	upload := site.buildReportPhoto("submitted")
+	site.storeUpload(upload.withNewID().withSize(20))
+	photo := site.storeUpload(upload)
+
+	site.RunJobs()
+
+	require.FileExists(t, filepath.Join(site.mediaDirectory, photo.ObjectKey+".thumbnail"))
 }
 
 func TestDamagedPhotoHasNoThumbnail(t *testing.T) {
@@ -99,5 +112,5 @@ func TestDamagedPhotoHasNoThumbnail(t *testing.T) {
 	upload := site.buildReportPhoto("submitted").withSize(20)
 	site.storeUpload(upload)
 
-	site.author.Get(upload.getPath()+"?variant=thumbnail").RequireProblem(http.StatusNotFound, "not_found")
+	site.Technician.Get(upload.getPath()+"?variant=thumbnail").RequireProblem(http.StatusNotFound, "not_found")
 }

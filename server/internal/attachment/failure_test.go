@@ -28,7 +28,7 @@ func TestInterruptedUploadLeavesNothing(t *testing.T) {
 
 	_, err = fmt.Fprintf(connection,
 		"POST /attachments HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer %s\r\nContent-Type: %s\r\nContent-Length: %d\r\n\r\n",
-		site.author.Token, contentType, 8*megabyte)
+		site.Technician.Token, contentType, 8*megabyte)
 	require.NoError(t, err)
 	_, err = io.CopyN(connection, body, 4*megabyte)
 	require.NoError(t, err)
@@ -51,7 +51,7 @@ func TestFullDiskLeavesNothingAndTheRetrySucceeds(t *testing.T) {
 			upload := site.buildReportPhoto("draft").withSize(sizeBytes)
 
 			restoreFileSizeLimit := limitFileSize(t, megabyte/4)
-			response := upload.send(site.author)
+			response := upload.send(site.Technician)
 			restoreFileSizeLimit()
 
 			response.RequireStatus(http.StatusInternalServerError)

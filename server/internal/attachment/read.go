@@ -2,7 +2,6 @@ package attachment
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 
@@ -10,8 +9,6 @@ import (
 	"uptower/internal/access"
 	"uptower/internal/database"
 	"uptower/internal/fieldrecord"
-	"uptower/internal/mediastore"
-	"uptower/internal/problem"
 )
 
 const selectAttachmentSQL = `
@@ -28,16 +25,4 @@ func Get(ctx context.Context, querier database.Querier, caller access.Caller, id
 		return api.Attachment{}, err
 	}
 	return attachment, nil
-}
-
-// ReadThumbnail returns a 404 unless attachment is a photo that the server can decode.
-func ReadThumbnail(ctx context.Context, store *mediastore.Store, attachment api.Attachment) ([]byte, error) {
-	if attachment.Kind != api.AttachmentKindPhoto {
-		return nil, problem.NotFound("thumbnail")
-	}
-	thumbnail, err := store.ReadThumbnail(ctx, attachment.ObjectKey)
-	if errors.Is(err, mediastore.ErrNoThumbnail) {
-		return nil, problem.NotFound("thumbnail")
-	}
-	return thumbnail, err
 }

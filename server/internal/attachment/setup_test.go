@@ -15,6 +15,7 @@ import (
 	"uptower/api"
 	"uptower/internal/apitest"
 	"uptower/internal/application"
+	"uptower/internal/fieldtest"
 	"uptower/internal/mediastore"
 )
 
@@ -23,17 +24,11 @@ const megabyte = 1 << 20
 // videoHeader is the first box of an MP4 file, which is all that type detection reads.
 var videoHeader = []byte("\x00\x00\x00\x18ftypmp42\x00\x00\x00\x00mp42isom")
 
-type jsonObject = map[string]any
-
-// testSite is a server with directory media, one site, one turbine and two people.
+// testSite is a site whose server keeps media in a directory.
 type testSite struct {
-	*apitest.Server
+	*fieldtest.Site
 	t              testing.TB
 	mediaDirectory string
-	siteID         uuid.UUID
-	turbineID      uuid.UUID
-	author         *apitest.Client
-	supervisor     *apitest.Client
 }
 
 // testUpload is the form of one POST /attachments.
@@ -51,27 +46,16 @@ func newTestSite(t testing.TB) *testSite {
 	mediaDirectory := t.TempDir()
 	store, err := mediastore.Open(t.Context(), mediaDirectory)
 	require.NoError(t, err)
-	server := apitest.NewServer(t, func(options *application.Options) { options.MediaStore = store })
-	siteID := server.CreateSite("Harrow Fell", "Europe/London").ID
-	site := &testSite{
-		Server: server, t: t, mediaDirectory: mediaDirectory, siteID: siteID, turbineID: uuid.New(),
-		author: server.CreateTechnician(siteID), supervisor: server.CreateSupervisor(siteID),
-	}
-	site.supervisor.Post("/turbines", jsonObject{
-		"id": site.turbineID, "site_id": siteID, "tag": "T-07", "model": "MM92", "serial": "41207",
-	}).RequireStatus(http.StatusCreated)
-	return site
+	site := fieldtest.NewSite(t, func(options *application.Options) { options.MediaStore = store })
+	return &testSite{Site: site, t: t, mediaDirectory: mediaDirectory}
 }
 
 func (s *testSite) createReport(status string) api.Report {
-	return apitest.Decode[api.Report](s.author.Post("/reports", jsonObject{
-		"id": uuid.New(), "turbine_id": s.turbineID, "error_codes": []string{"E-104"}, "status": status,
-		"started_at": s.Clock.Now(), "ended_at": s.Clock.Now(), "problem": "Pitch fault", "solution": "Replaced the fuse",
-	}), http.StatusCreated)
+	return s.CreateReport(func(input *api.ReportCreate) { input.Status = api.SubmissionStatus(status) })
 }
 
 func (s *testSite) getReport(id uuid.UUID) api.Report {
-	return apitest.Decode[api.Report](s.author.Get("/reports/"+id.String()), http.StatusOK)
+	return fieldtest.GetRecord[api.Report](s.Technician, "/reports", id)
 }
 
 // buildReportPhoto returns an upload for a new report with the status.
@@ -80,25 +64,15 @@ func (s *testSite) buildReportPhoto(status string) testUpload {
 }
 
 func (s *testSite) buildDayLogPhoto() testUpload {
-	entryID := uuid.New()
-	s.author.Post("/day-logs", jsonObject{
-		"id": entryID, "site_id": s.siteID, "date": "2026-06-15", "time": "08:00", "category": "work", "note": "Yaw brake",
-	}).RequireStatus(http.StatusCreated)
-	return s.buildPhoto("day_log", entryID)
+	return s.buildPhoto("day_log", s.CreateDayLogEntry().ID)
 }
 
 // buildInspectionPhoto returns an upload for the one item of a new draft inspection.
 func (s *testSite) buildInspectionPhoto(inspectionID uuid.UUID) testUpload {
-	templateID, resultID := uuid.New(), uuid.New()
-	s.supervisor.Post("/templates", jsonObject{
-		"id": templateID, "name": "Service", "published": true,
-		"sections": []jsonObject{{"title": "Gearbox", "items": []jsonObject{{"key": "oil", "text": "Oil level", "required": true}}}},
-	}).RequireStatus(http.StatusCreated)
-	s.author.Post("/inspections", jsonObject{
-		"id": inspectionID, "turbine_id": s.turbineID, "template_version_id": templateID, "started_at": s.Clock.Now(),
-		"status": "draft", "results": []jsonObject{{"id": resultID, "item_key": "oil"}},
-	}).RequireStatus(http.StatusCreated)
-	return s.buildPhoto("inspection_item", resultID)
+	draft := s.CreateInspection(s.CreateTemplate(), func(input *api.InspectionCreate) {
+		input.ID, input.Status = inspectionID, api.SubmissionStatusDraft
+	})
+	return s.buildPhoto("inspection_item", draft.Results[0].ID)
 }
 
 func (s *testSite) buildPhoto(ownerType string, ownerID uuid.UUID) testUpload {
@@ -109,7 +83,7 @@ func (s *testSite) buildPhoto(ownerType string, ownerID uuid.UUID) testUpload {
 
 func (s *testSite) storeUpload(upload testUpload) api.Attachment {
 	s.t.Helper()
-	return apitest.Decode[api.Attachment](upload.send(s.author), http.StatusCreated)
+	return apitest.Decode[api.Attachment](upload.send(s.Technician), http.StatusCreated)
 }
 
 func (s *testSite) listMediaFiles() []string {

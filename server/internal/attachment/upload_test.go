@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"net/http"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -13,6 +12,7 @@ import (
 
 	"uptower/api"
 	"uptower/internal/apitest"
+	"uptower/internal/fieldtest"
 )
 
 func TestUploadDescribesTheContent(t *testing.T) {
@@ -49,7 +49,7 @@ func TestUploadAppearsInItsInspectionItem(t *testing.T) {
 
 	stored := site.storeUpload(site.buildInspectionPhoto(inspectionID))
 
-	inspection := apitest.Decode[api.Inspection](site.author.Get("/inspections/"+inspectionID.String()), http.StatusOK)
+	inspection := apitest.Decode[api.Inspection](site.Technician.Get("/inspections/"+inspectionID.String()), http.StatusOK)
 	assert.Equal(t, []api.Attachment{stored}, inspection.Results[0].Attachments)
 }
 
@@ -71,9 +71,9 @@ func TestUploadRejectsAnIDThatHasOtherContent(t *testing.T) {
 	upload := site.buildReportPhoto("draft")
 	site.storeUpload(upload)
 
-	upload.withSize(4096).send(site.author).RequireProblem(http.StatusConflict, "duplicate_id")
+	upload.withSize(4096).send(site.Technician).RequireProblem(http.StatusConflict, "duplicate_id")
 
-	assert.Equal(t, upload.content, site.author.Get(upload.getPath()).Body)
+	assert.Equal(t, upload.content, site.Technician.Get(upload.getPath()).Body)
 	assert.Len(t, site.listMediaFiles(), 1)
 }
 
@@ -121,7 +121,7 @@ func TestSizeLimitDependsOnTheKind(t *testing.T) {
 			upload := photo.withNewID()
 			upload.kind, upload.content = test.kind, test.header
 
-			streamUpload(t, site.author.WithTest(t), upload, test.sizeBytes).RequireStatus(test.expectedStatus)
+			streamUpload(t, site.Technician.WithTest(t), upload, test.sizeBytes).RequireStatus(test.expectedStatus)
 		})
 	}
 }
@@ -154,7 +154,7 @@ func TestUploadSanitizesTheFileName(t *testing.T) {
 			upload := photo.withNewID()
 			upload.fileName = test.fileName
 
-			stored := apitest.Decode[api.Attachment](upload.send(site.author.WithTest(t)), http.StatusCreated)
+			stored := apitest.Decode[api.Attachment](upload.send(site.Technician.WithTest(t)), http.StatusCreated)
 
 			assert.Equal(t, test.expectedFileName, stored.FileName)
 		})
@@ -171,14 +171,14 @@ func TestUploadNamesTheInvalidField(t *testing.T) {
 				fields := upload.buildFields()
 				fields[field] = value
 
-				response := site.author.WithTest(t).PostMultipart("/attachments", fields, upload.fileName, upload.content)
+				response := site.Technician.WithTest(t).PostMultipart("/attachments", fields, upload.fileName, upload.content)
 
 				response.RequireFieldError(field, expectedCode)
 			})
 		}
 	}
 	t.Run("file empty", func(t *testing.T) {
-		upload.withSize(0).send(site.author.WithTest(t)).RequireFieldError("file", "empty")
+		upload.withSize(0).send(site.Technician.WithTest(t)).RequireFieldError("file", "empty")
 	})
 }
 
@@ -188,7 +188,7 @@ func TestOnlyTheAuthorUploads(t *testing.T) {
 	upload := site.buildReportPhoto("submitted")
 	outsider := site.CreateTechnician(site.CreateSite("Coyote Bluff", "America/Chicago").ID)
 
-	upload.send(site.supervisor).RequireStatus(http.StatusForbidden)
+	upload.send(site.Supervisor).RequireStatus(http.StatusForbidden)
 	upload.send(outsider).RequireStatus(http.StatusNotFound)
 
 	assert.Empty(t, site.listMediaFiles())
@@ -196,15 +196,7 @@ func TestOnlyTheAuthorUploads(t *testing.T) {
 
 // sendConcurrently returns how many responses had each status.
 func sendConcurrently(site *testSite, uploadCount int, buildUpload func() testUpload) map[int]int {
-	statuses := make([]int, uploadCount)
-	var group sync.WaitGroup
-	for index := range statuses {
-		group.Go(func() { statuses[index] = buildUpload().send(site.author).Status })
-	}
-	group.Wait()
-	statusCounts := map[int]int{}
-	for _, status := range statuses {
-		statusCounts[status]++
-	}
-	return statusCounts
+	return fieldtest.CountStatuses(fieldtest.SendConcurrently(uploadCount, func(int) *apitest.Response {
+		return buildUpload().send(site.Technician)
+	}))
 }

@@ -21,6 +21,12 @@ func ListJobs(mailQueue *mail.Queue, mediaStore *mediastore.Store) []Job {
 	escalateTasks := func(ctx context.Context, pool *pgxpool.Pool, now time.Time) error {
 		return task.EscalateUnaccepted(ctx, pool, mailQueue, now)
 	}
+	renderThumbnails := func(ctx context.Context, pool *pgxpool.Pool, now time.Time) error {
+		return attachment.RenderRecentThumbnails(ctx, pool, mediaStore, now)
+	}
+	deleteAttachments := func(ctx context.Context, pool *pgxpool.Pool, now time.Time) error {
+		return attachment.DeleteUnused(ctx, pool, mediaStore, now)
+	}
 	return []Job{
 		{Name: "escalate_unaccepted_tasks", Interval: 10 * time.Second, Run: escalateTasks},
 		{Name: "issue_service_tasks", Interval: time.Minute, Run: planning.IssueDueTasks},
@@ -28,6 +34,7 @@ func ListJobs(mailQueue *mail.Queue, mediaStore *mediastore.Store) []Job {
 		{Name: "delete_expired_sign_in_rows", Interval: time.Hour, Run: auth.DeleteExpiredRows},
 		{Name: "delete_expired_change_tracking_rows", Interval: 24 * time.Hour, Run: changetracking.DeleteExpired},
 		{Name: "delete_expired_notifications", Interval: 24 * time.Hour, Run: notification.DeleteExpired},
-		{Name: "delete_unused_attachments", Interval: time.Hour, Run: attachment.Cleaner{Store: mediaStore}.DeleteUnused},
+		{Name: "delete_unused_attachments", Interval: time.Hour, Run: deleteAttachments},
+		{Name: "render_thumbnails", Interval: time.Minute, Run: renderThumbnails},
 	}
 }
