@@ -27,8 +27,8 @@ type entryGroup struct {
 
 // loggedEntry has its times as minutes after midnight on the site's clock.
 type loggedEntry struct {
-	StartMinute float64   `json:"start_minute"`
-	EndMinute   *float64  `json:"end_minute"`
+	StartMinute int       `json:"start_minute"`
+	EndMinute   *int      `json:"end_minute"`
 	ReceivedAt  time.Time `json:"received_at"`
 }
 
@@ -100,8 +100,8 @@ func loadEntryGroups(ctx context.Context, querier database.Querier, caller acces
 	return fieldrecord.QueryAll[entryGroup](ctx, querier, `
 		SELECT sites.name AS site_name, display_name AS person_name, date, category,
 			json_agg(json_build_object(
-				'start_minute', extract(epoch FROM time) / 60,
-				'end_minute', extract(epoch FROM end_time) / 60,
+				'start_minute', extract(epoch FROM time)::integer / 60,
+				'end_minute', extract(epoch FROM end_time)::integer / 60,
 				'received_at', received_at
 			)) AS entries
 		FROM day_log_entries entry
@@ -124,7 +124,8 @@ func sumEntries(group entryGroup, location *time.Location) hoursRow {
 			if *entry.EndMinute < entry.StartMinute {
 				endDate = endDate.AddDate(0, 0, 1)
 			}
-			start, end := resolveLocalTime(group.Date, entry.StartMinute, location), resolveLocalTime(endDate, *entry.EndMinute, location)
+			start := sitetime.ResolveLocalTime(group.Date, entry.StartMinute, location)
+			end := sitetime.ResolveLocalTime(endDate, *entry.EndMinute, location)
 			row.duration += max(0, end.Sub(start))
 		}
 		if sitetime.ConvertToDate(entry.ReceivedAt, location).After(endDate) {
@@ -135,20 +136,4 @@ func sumEntries(group entryGroup, location *time.Location) hoursRow {
 		}
 	}
 	return row
-}
-
-// resolveLocalTime follows the app at a daylight-saving change: a repeated time is its first
-// occurrence, and a skipped time moves forward. time.Date guarantees neither.
-func resolveLocalTime(date time.Time, minuteOfDay float64, location *time.Location) time.Time {
-	getOffset := func(instant time.Time) time.Duration {
-		_, offsetSeconds := instant.In(location).Zone()
-		return time.Duration(offsetSeconds) * time.Second
-	}
-	wallClock := date.Add(time.Duration(minuteOfDay) * time.Minute)
-	previousOffset, nextOffset := getOffset(wallClock.AddDate(0, 0, -1)), getOffset(wallClock.AddDate(0, 0, 1))
-	isValidOffset := func(offset time.Duration) bool { return getOffset(wallClock.Add(-offset)) == offset }
-	if !isValidOffset(previousOffset) && isValidOffset(nextOffset) {
-		return wallClock.Add(-nextOffset)
-	}
-	return wallClock.Add(-previousOffset)
 }
