@@ -7,6 +7,8 @@ info:
     Errors are RFC 9457 problem documents with a stable `code`: 401 without a valid token, 403 for
     the wrong role, 404 for another site's record, 409 for a stale version, 413 for a JSON body
     over 4 MB, and 422 with `errors` for a broken validation or business rule.
+    The sign-in steps take up to 16 KB, and answer 429 beyond the limit for one client address.
+    Dates are between the years 1970 and 2199.
     A response omits an optional field that has no value.
 
 security:
@@ -117,6 +119,7 @@ paths:
       operationId: requestPasswordReset
       tags: [auth]
       summary: Emails a reset code. The response is the same for an unknown email
+      description: Sends nothing while the account has 3 unexpired codes, or between a 2FA reset and the next sign-in.
       security: []
       requestBody:
         required: true
@@ -163,6 +166,7 @@ paths:
       operationId: listChanges
       tags: [sync]
       summary: Pages one site's changed records. 410 for a cursor from before a database restore
+      description: A page ends early after 20 inspections. A cursor also expires after 90 days, or when the role changes.
       parameters:
         - name: site_id
           in: query
@@ -318,6 +322,7 @@ paths:
       operationId: updateUser
       tags: [users]
       summary: Edits, deactivates or reactivates an account (supervisor)
+      description: Revokes each invitation code whose issuer may no longer administer the invited account.
       parameters:
         - $ref: '#/components/parameters/RecordId'
       requestBody:
@@ -416,6 +421,7 @@ paths:
       operationId: importTurbines
       tags: [turbines]
       summary: Creates and updates turbines by tag from CSV or xlsx (supervisor)
+      description: Refuses a file over 10 MB or 50,000 rows.
       requestBody:
         required: true
         content: { multipart/form-data: { schema: { $ref: '#/components/schemas/TurbineImport' } } }
@@ -572,6 +578,7 @@ paths:
       operationId: assignTask
       tags: [tasks]
       summary: Assigns a task to a person, to a crew or to nobody (supervisor)
+      description: The new assignee gets a copy of the task's draft inspection, which also receives the answers and files that arrive later.
       parameters:
         - $ref: '#/components/parameters/RecordId'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -606,6 +613,7 @@ paths:
       operationId: createTaskComment
       tags: [tasks]
       summary: Adds a comment without incrementing the version
+      description: 422 once the task has 300 comments.
       parameters:
         - $ref: '#/components/parameters/RecordId'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -706,6 +714,7 @@ paths:
       operationId: updateReport
       tags: [reports]
       summary: Saves or submits a draft, or amends a submitted report (author)
+      description: 422 once the report has revision 50.
       parameters:
         - $ref: '#/components/parameters/RecordId'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -877,6 +886,7 @@ paths:
       operationId: createTemplate
       tags: [templates]
       summary: Creates a template, or the next version of template_id (supervisor)
+      description: 422 over 2,000 items in all sections.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/TemplateCreate' } } }
@@ -892,6 +902,7 @@ paths:
       operationId: importChecklistItems
       tags: [templates]
       summary: Creates and updates the items of an unpublished version from CSV or xlsx (supervisor)
+      description: Refuses a file over 10 MB or 50,000 rows.
       requestBody:
         required: true
         content:
@@ -919,6 +930,7 @@ paths:
       operationId: updateTemplate
       tags: [templates]
       summary: Saves or publishes an unpublished version (supervisor)
+      description: 422 over 2,000 items in all sections.
       parameters:
         - $ref: '#/components/parameters/RecordId'
       requestBody:
@@ -1036,6 +1048,7 @@ paths:
       operationId: exportInspectionPdf
       tags: [inspections]
       summary: Renders a submitted inspection
+      description: Shows up to 200 photos, those of failed items first, and names the others.
       parameters:
         - $ref: '#/components/parameters/RecordId'
       responses:
@@ -1049,6 +1062,7 @@ paths:
       operationId: uploadAttachment
       tags: [attachments]
       summary: Stores a file. Idempotent by id. 413 over 20 MB (photo), 200 MB (video) or 25 MB (file)
+      description: 422 once the report, inspection item or day log entry has 20 attachments.
       requestBody:
         required: true
         content:
@@ -1132,6 +1146,7 @@ paths:
       operationId: exportHistoryCsv
       tags: [history]
       summary: Exports the results of a history search
+      description: 422 `export_too_large` over 50,000 rows or 32 MB.
       parameters:
         - $ref: '#/components/parameters/SiteFilter'
         - $ref: '#/components/parameters/TurbineFilter'
@@ -1151,6 +1166,7 @@ paths:
       operationId: exportHoursCsv
       tags: [history]
       summary: Exports hours by person, day and category. A technician gets only their own
+      description: 422 over 366 days, 50,000 rows or 32 MB.
       parameters:
         - name: site_id
           in: query
@@ -1191,6 +1207,7 @@ paths:
       operationId: importErrorCodes
       tags: [errorCodes]
       summary: Creates and updates a model's codes from CSV or xlsx (supervisor)
+      description: Refuses a file over 10 MB or 50,000 rows.
       requestBody:
         required: true
         content:
@@ -1699,7 +1716,8 @@ components:
         turbines: { type: array, items: { $ref: '#/components/schemas/Turbine' } }
         tasks: { type: array, items: { $ref: '#/components/schemas/Task' } }
         reports: { type: array, items: { $ref: '#/components/schemas/Report' } }
-        inspections: { type: array, items: { $ref: '#/components/schemas/Inspection' } }
+        inspections:
+          { type: array, maxItems: 20, items: { $ref: '#/components/schemas/Inspection' } }
         day_logs: { type: array, items: { $ref: '#/components/schemas/DayLogEntry' } }
         notices: { type: array, items: { $ref: '#/components/schemas/Notice' } }
         notifications: { type: array, items: { $ref: '#/components/schemas/UserNotification' } }
@@ -1944,7 +1962,8 @@ components:
             items: { $ref: '#/components/schemas/TaskEvent' },
             description: In the order in which the server applied them.,
           }
-        comments: { type: array, items: { $ref: '#/components/schemas/TaskComment' } }
+        comments:
+          { type: array, maxItems: 300, items: { $ref: '#/components/schemas/TaskComment' } }
         change_number: { $ref: '#/components/schemas/ChangeNumber' }
     TaskEvent:
       description: A transition or an assignment. A task created with an assignee starts with one from `new` to `assigned`.
@@ -2113,7 +2132,8 @@ components:
             review: { $ref: '#/components/schemas/Review' }
             revisions:
               { type: array, maxItems: 49, items: { $ref: '#/components/schemas/ReportRevision' } }
-            attachments: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
+            attachments:
+              { type: array, maxItems: 20, items: { $ref: '#/components/schemas/Attachment' } }
             change_number: { $ref: '#/components/schemas/ChangeNumber' }
     ReportRevision:
       description: A superseded revision. `by_user` and `at` are those of the amendment that replaced it.
@@ -2188,7 +2208,8 @@ components:
             user_id: { $ref: '#/components/schemas/Id' }
             created_at: { $ref: '#/components/schemas/Instant' }
             received_at: { $ref: '#/components/schemas/Instant' }
-            attachments: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
+            attachments:
+              { type: array, maxItems: 20, items: { $ref: '#/components/schemas/Attachment' } }
             change_number: { $ref: '#/components/schemas/ChangeNumber' }
     DayLogEntryList:
       type: object
@@ -2307,7 +2328,8 @@ components:
         note: { type: string }
         reading: { $ref: '#/components/schemas/ReadingValue' }
         answered_by: { $ref: '#/components/schemas/Id' }
-        attachments: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
+        attachments:
+          { type: array, maxItems: 20, items: { $ref: '#/components/schemas/Attachment' } }
     Inspection:
       type: object
       required:
