@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
-import { getToneFill, type Tone } from '../../theme/themes';
+import { getToneFill, getToneOutline, type Tone } from '../../theme/themes';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -30,7 +30,12 @@ export function Banner({
   const isAlert = tone === 'danger';
   useVoiceOverAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
-    <View style={[styles.banner, { backgroundColor: getToneFill(theme, tone) }]}>
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: getToneFill(theme, tone), borderColor: getToneOutline(theme, tone) },
+      ]}
+    >
       <Icon icon={icon} color={tone} />
       <View style={styles.content}>
         <View accessible role={isAlert ? 'alert' : undefined} aria-live="polite">
@@ -55,7 +60,8 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     gap: spacing.md,
-    padding: spacing.md,
+    padding: spacing.md - 1,
+    borderWidth: 1,
     borderRadius: radii.button,
   },
   content: { flex: 1 },

@@ -33,6 +33,7 @@ export function ListPage<Item>({
   const activeListRef = listRef ?? ownListRef;
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useContentBottomPadding(Boolean(footer), Boolean(addButton));
+  const isEmpty = !listProps.data?.length;
 
   function scrollBy(distance: number) {
     const list = activeListRef.current;
@@ -44,7 +45,11 @@ export function ListPage<Item>({
       <InputViewport scrollBy={scrollBy} style={styles.viewport}>
         <FlashList
           ref={activeListRef}
-          contentContainerStyle={[styles.content, { paddingBottom }]}
+          contentContainerStyle={[
+            styles.content,
+            isEmpty && styles.emptyContent,
+            { paddingBottom },
+          ]}
           ItemSeparatorComponent={RowGap}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={CONTENT_POSITION}
@@ -59,5 +64,7 @@ export function ListPage<Item>({
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  // Centres an `EmptyState`, as `ScrollPage` does.
+  emptyContent: { flexGrow: 1 },
   rowGap: { height: spacing.md },
 });

@@ -32,6 +32,13 @@ export const ChecklistPage = memo(function ChecklistPage({ store }: RunProps) {
   // A resumed run opens one row earlier, which shows the last answer or the section's heading.
   const [resumeItem] = useState(() => store.findResumeItem());
 
+  // FlashList's `initialScrollIndex` lands at the end of the list when large text makes rows tall.
+  function scrollToResumeRow() {
+    if (resumeItem) {
+      void listRef.current?.scrollToIndex({ index: rows.indexOf(resumeItem) - 1, animated: false });
+    }
+  }
+
   function scrollToRow(row: Row) {
     const list = listRef.current;
     const index = rows.indexOf(row);
@@ -49,7 +56,7 @@ export const ChecklistPage = memo(function ChecklistPage({ store }: RunProps) {
       footer={<RunActions store={store} onRevealItem={scrollToRow} />}
       maintainVisibleContentPosition={CONTENT_POSITION}
       data={rows}
-      initialScrollIndex={resumeItem && rows.indexOf(resumeItem) - 1}
+      onLoad={scrollToResumeRow}
       keyExtractor={(row, index) => (isItem(row) ? `item:${row.key}` : `section:${index}`)}
       getItemType={row => (isItem(row) ? 'item' : 'section')}
       ListHeaderComponent={<HandoverNotice inspection={store.inspection} />}
