@@ -8,6 +8,7 @@ import (
 	"io/fs"
 
 	"github.com/golang-migrate/migrate/v4"
+	"github.com/golang-migrate/migrate/v4/database"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -28,9 +29,25 @@ func Apply(databaseURL string) error {
 	migrationErr := migrator.Up()
 	closeErr := errors.Join(migrator.Close())
 	if migrationErr != nil && !errors.Is(migrationErr, migrate.ErrNoChange) {
-		return fmt.Errorf("apply migrations: %w", migrationErr)
+		return translateMigrationError(migrationErr)
 	}
 	return closeErr
+}
+
+// translateMigrationError replaces the library's messages, which quote a whole migration file or
+// refer to a "force" command that uptower does not have.
+func translateMigrationError(err error) error {
+	if dirtyErr, ok := errors.AsType[migrate.ErrDirty](err); ok {
+		return newUnfinishedError(uint(dirtyErr.Version))
+	}
+	if statementErr, ok := errors.AsType[database.Error](err); ok {
+		return fmt.Errorf("apply migrations: %w: see docs/operations/upgrades.md", statementErr.OrigErr)
+	}
+	return fmt.Errorf("apply migrations: %w", err)
+}
+
+func newUnfinishedError(version uint) error {
+	return fmt.Errorf("migration %d did not finish: see docs/operations/upgrades.md", version)
 }
 
 // RequireApplied fails unless the database has every embedded migration. A newer database is
@@ -46,7 +63,7 @@ func RequireApplied(databaseURL string) error {
 	case versionErr != nil && !errors.Is(versionErr, migrate.ErrNilVersion):
 		return fmt.Errorf("read schema version: %w", versionErr)
 	case isDirty:
-		return fmt.Errorf("migration %d did not finish: see docs/operations/upgrades.md", version)
+		return newUnfinishedError(version)
 	case version < getLatestVersion():
 		return fmt.Errorf("schema version is %d, expected %d: run `uptower migrate`", version, getLatestVersion())
 	default:

@@ -70,6 +70,18 @@ func TestApplyIsRepeatable(t *testing.T) {
 	require.NoError(t, migrations.Apply(databasetest.CreateDatabase(t)))
 }
 
+func TestFailedMigrationNamesItsCauseAndTheRecoverySteps(t *testing.T) {
+	t.Parallel()
+	databaseURL := databasetest.CreateEmptyDatabase(t)
+	_, err := databasetest.OpenPool(t, databaseURL).Exec(t.Context(), `CREATE TABLE sites ()`)
+	require.NoError(t, err)
+
+	firstErr, secondErr := migrations.Apply(databaseURL), migrations.Apply(databaseURL)
+
+	require.ErrorContains(t, firstErr, "(SQLSTATE 42P07): see docs/operations/upgrades.md")
+	require.EqualError(t, secondErr, "migration 1 did not finish: see docs/operations/upgrades.md")
+}
+
 func TestRequireAppliedRefusesAnOutdatedOrUnfinishedSchema(t *testing.T) {
 	t.Parallel()
 	databaseURL := databasetest.CreateDatabase(t)
