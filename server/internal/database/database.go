@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgerrcode"
@@ -13,6 +14,10 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
+
+// defaultPoolSize replaces pgx's default of the CPU count, at which a few exports or fleet-wide
+// questions would make every other request wait.
+const defaultPoolSize = 16
 
 // Querier is implemented by both *pgxpool.Pool and pgx.Tx.
 type Querier interface {
@@ -28,6 +33,9 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultPoolSize
 	}
 	config.ConnConfig.RuntimeParams["timezone"] = "UTC"
 	// Compiling costs more than it saves on queries this short.

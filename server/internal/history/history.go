@@ -5,7 +5,6 @@ package history
 import (
 	"context"
 	"fmt"
-	"strconv"
 	"strings"
 	"time"
 
@@ -15,7 +14,6 @@ import (
 	"uptower/api"
 	"uptower/internal/access"
 	"uptower/internal/database"
-	"uptower/internal/fieldrecord"
 	"uptower/internal/problem"
 )
 
@@ -75,33 +73,6 @@ type Reader struct {
 // NewReader returns a Reader for the caller.
 func NewReader(querier database.Querier, caller access.Caller) Reader {
 	return Reader{querier: querier, caller: caller}
-}
-
-// ListNewest returns up to limit entries, newest first.
-func (r Reader) ListNewest(ctx context.Context, filter Filter, limit int) ([]api.HistoryItem, error) {
-	return r.listItemsBefore(ctx, filter, nil, limit)
-}
-
-func (r Reader) listItemsBefore(ctx context.Context, filter Filter, before *sortKey, limit int) ([]api.HistoryItem, error) {
-	condition, args := filter.buildCondition(r.caller)
-	keysetCondition := buildKeysetCondition(args, before)
-	source := `history_entries entry WHERE ` + condition + keysetCondition + newestFirst
-	if filter.ErrorCode != "" && len(filter.TurbineIDs) == 0 {
-		// OFFSET 0 makes the planner follow the code's entries in order, and so stop at the limit.
-		args["code"] = filter.ErrorCode
-		source = `(
-				SELECT id, occurred_at FROM history_codes entry
-				WHERE code = upper(@code) AND ` + filter.buildSiteAndDateCondition(r.caller, args) + keysetCondition + newestFirst + `
-			) coded, LATERAL (SELECT * FROM history_entries WHERE id = coded.id OFFSET 0) entry
-			WHERE ` + condition + ` ORDER BY coded.occurred_at DESC, coded.id DESC`
-	}
-	// With the limit as a parameter, PostgreSQL would plan even a prepared statement every time.
-	sql := `SELECT ` + itemColumns + ` FROM ` + source + ` LIMIT ` + strconv.Itoa(limit)
-	if len(filter.Types) > 0 || filter.ErrorCode != "" {
-		return queryRows[api.HistoryItem](ctx, r, "list history entries", sql, args)
-	}
-	// One plan suits every value of the other filters, so this statement is prepared.
-	return fieldrecord.QueryAll[api.HistoryItem](ctx, r.querier, sql, args)
 }
 
 // queryRows scans the rows by column name. It uses an unnamed statement, which PostgreSQL plans
