@@ -14,7 +14,7 @@ func TestDownloadIsNeverCompressed(t *testing.T) {
 	upload.kind, upload.fileName, upload.content = "file", "log.txt", bytes.Repeat([]byte("Pitch battery fault\n"), 1000)
 	site.storeUpload(upload)
 
-	response := site.supervisor.WithHeader("Accept-Encoding", "gzip").Get(upload.getPath())
+	response := site.Supervisor.WithHeader("Accept-Encoding", "gzip").Get(upload.getPath())
 
 	require.Equal(t, upload.content, response.Body)
 }
