@@ -1,4 +1,4 @@
-import type { Task, TaskStatus, User } from '../api/generated';
+import type { Id, Person, Task, TaskStatus, User } from '../api/generated';
 
 export type TransitionTask = Pick<Task, 'status' | 'assignee_id' | 'crew_id'>;
 export type TransitionActor = Pick<User, 'id' | 'role' | 'crew_id'>;
@@ -29,6 +29,11 @@ export function isAssignedTo(task: TransitionTask, actor: TransitionActor): bool
     return task.assignee_id === actor.id;
   }
   return task.crew_id !== undefined && task.crew_id === actor.crew_id;
+}
+
+/** False once `person` is deactivated or has lost the site, which leaves their tasks assigned. */
+export function canWorkAtSite(person: Person, siteId: Id): boolean {
+  return person.active && person.site_ids.includes(siteId);
 }
 
 function isActorPermitted(task: TransitionTask, actor: TransitionActor, toStatus: TaskStatus) {

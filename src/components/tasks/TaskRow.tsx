@@ -1,7 +1,9 @@
+import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { canWorkAtSite, isFinalStatus } from '../../domain/taskTransitions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChecklistProgress } from '../../hooks/useChecklistProgress';
 import { useNow } from '../../hooks/useClock';
@@ -42,6 +44,8 @@ export const TaskRow = memo(function TaskRow({
   });
   const crew = task.assignee_id ? undefined : crews.get(task.crew_id ?? '');
   const assignee = people.get(task.assignee_id ?? '');
+  const needsReassignment =
+    assignee && !isFinalStatus(task.status) && !canWorkAtSite(assignee, task.site_id);
 
   return (
     <CardRow
@@ -54,6 +58,7 @@ export const TaskRow = memo(function TaskRow({
       {badges.map(badge => (
         <Badge key={badge.label} {...badge} />
       ))}
+      {needsReassignment && <Badge label="Assignee left" icon={UserX} tone="danger" />}
       {crew && <Badge label={crew.name} icon={Users} />}
       <AppText variant="secondary" numberOfLines={1} style={styles.detail}>
         {progress && task.status === 'in_progress'

@@ -1,6 +1,7 @@
-import type { CalendarDate, Id, TaskStatus } from '../../api/generated';
+import type { CalendarDate, Id, Person, TaskStatus } from '../../api/generated';
 import { groupTasksByStatus, type TaskSection } from '../../components/tasks/taskSections';
 import { compareByUrgency, isAcceptanceOverdue, isOverdue } from '../../domain/taskTiming';
+import { canWorkAtSite, isFinalStatus } from '../../domain/taskTransitions';
 import type { LocalTask } from '../../redux/records/types';
 
 /** Unassigned and declined tasks always need attention, so they have no section of their own. */
@@ -18,10 +19,17 @@ export function buildDispatchSections(
   tasks: readonly LocalTask[],
   nowMs: number,
   getToday: (siteId: Id) => CalendarDate,
+  people: ReadonlyMap<Id, Person>,
 ): TaskSection[] {
+  function hasUnavailableAssignee(task: LocalTask): boolean {
+    const assignee = people.get(task.assignee_id ?? '');
+    return assignee !== undefined && !canWorkAtSite(assignee, task.site_id);
+  }
+
   const needsAttention = (task: LocalTask) =>
     task.status === 'new' ||
     task.status === 'declined' ||
+    (!isFinalStatus(task.status) && hasUnavailableAssignee(task)) ||
     isAcceptanceOverdue(task, nowMs) ||
     isOverdue(task, getToday(task.site_id));
 

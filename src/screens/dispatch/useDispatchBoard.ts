@@ -43,8 +43,13 @@ export function useDispatchBoard(currentFilters: DispatchFilters) {
             !isFinalStatus(task.status) ||
             hasStatusChangedToday(task, getTimezone(task.site_id), nowMs),
         );
-    return buildDispatchSections(filterTasks(tasks, filters, context), nowMs, context.getToday);
-  }, [allTasks, currentTasks, filters, context, getTimezone, nowMs]);
+    return buildDispatchSections(
+      filterTasks(tasks, filters, context),
+      nowMs,
+      context.getToday,
+      people,
+    );
+  }, [allTasks, currentTasks, filters, context, getTimezone, nowMs, people]);
 
   const countTasks = (countFilters: DispatchFilters) =>
     filterTasks(currentTasks, countFilters, context).length;
