@@ -45,7 +45,7 @@ export function ShortcutTiles() {
           {width >= MIN_WIDTH_FOR_ICONS && icon}
           <View style={styles.titles}>
             <AppText variant="label">{title}</AppText>
-            {!isInitialLoad && <AppText variant="secondary">{subtitle}</AppText>}
+            <AppText variant="secondary">{isInitialLoad ? 'Not loaded yet' : subtitle}</AppText>
           </View>
         </Card>
       ))}
