@@ -12,6 +12,8 @@ const MAX_LISTED_NAME_COUNT = 3;
 
 interface Props {
   notice: LocalNotice;
+  /** Names the first of those who have not acknowledged. */
+  showsNames: boolean;
 }
 
 function formatNames(people: Person[]): string {
@@ -24,7 +26,7 @@ function formatNames(people: Person[]): string {
 }
 
 /** Tells a supervisor whether `notice` has left the phone, and who has acknowledged it. */
-export function DeliveryStatus({ notice }: Props) {
+export function DeliveryStatus({ notice, showsNames }: Props) {
   const { pendingPeople, summary } = useAcknowledgements(notice);
   const isUnsent = useUnsyncedItems().some(
     item => item.recordId === notice.id && item.operation === 'createNotice',
@@ -38,9 +40,6 @@ export function DeliveryStatus({ notice }: Props) {
   if (pendingPeople.length === 0) {
     return <NoticeStatusLine icon={CheckCheck} color="text" text={summary} />;
   }
-  const text =
-    notice.kind === 'weather_hold'
-      ? `${summary}. Waiting for ${formatNames(pendingPeople)}.`
-      : summary;
+  const text = showsNames ? `${summary}. Waiting for ${formatNames(pendingPeople)}.` : summary;
   return <NoticeStatusLine icon={Users} color="text" text={text} />;
 }

@@ -35,7 +35,9 @@ export function NoticeCard({ notice, onOpen }: Props) {
       />
       <AppText numberOfLines={onOpen && PREVIEW_LINE_COUNT}>{notice.text}</AppText>
       {isActive && <OwnAcknowledgement notice={notice} />}
-      {isActive && isSupervisor && <DeliveryStatus notice={notice} />}
+      {isActive && isSupervisor && (
+        <DeliveryStatus notice={notice} showsNames={isActiveHold(notice) && Boolean(onOpen)} />
+      )}
       {isActiveHold(notice) && (
         <NoticeStatusLine icon={Radio} text="This doesn’t replace the radio." />
       )}

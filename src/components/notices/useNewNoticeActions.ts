@@ -13,6 +13,6 @@ export function useNewNoticeActions(siteId?: Id): MenuAction[] {
   });
   return [
     buildAction('update', 'Tell everyone on site'),
-    buildAction('weather_hold', 'Stop work until the all-clear'),
+    buildAction('weather_hold', 'Stop all work on site'),
   ];
 }

@@ -19,19 +19,16 @@ const UPDATE_LABELS = {
   action: 'Take down',
   question: 'Take this update down?',
   consequence: 'It leaves everyone’s Today and stays under Site notices.',
-  confirmation: 'Update taken down',
 };
 const LAST_HOLD_LABELS = {
   action: 'Give the all-clear',
   question: 'Is it safe to go back to work?',
   consequence: 'Everyone on site is told that the hold is over. Call it on the radio too.',
-  confirmation: 'All-clear given',
 };
 const OVERLAPPING_HOLD_LABELS = {
   action: 'Lift this hold',
   question: 'Lift this hold?',
   consequence: 'Another hold is still in force, so nobody gets an all-clear yet.',
-  confirmation: 'Hold lifted',
 };
 
 export function ClearanceBar({ notice }: Props) {
@@ -46,9 +43,9 @@ export function ClearanceBar({ notice }: Props) {
 
   async function submitClearance() {
     await clearNotice(notice.id);
-    showToast(
-      isServerReachable ? labels.confirmation : 'Saved. Crews see it once you have signal.',
-    );
+    if (!isServerReachable) {
+      showToast('Crews won’t see this until you have signal.', { tone: 'warning' });
+    }
   }
 
   return (

@@ -25,7 +25,7 @@ const HOLD_SUGGESTIONS = [
     label: 'Lightning',
     text: 'Lightning nearby. Stop work and follow the site’s lightning procedure.',
   },
-  { label: 'High wind', text: 'Wind is above the working limit. Stop work and do not climb.' },
+  { label: 'Wind', text: 'Wind is above the working limit. Stop work and do not climb.' },
   { label: 'Ice', text: 'Risk of falling ice. Stop work and follow the site’s icing procedure.' },
   { label: 'Fog', text: 'Visibility is too low for a rescue. Stop work and do not climb.' },
 ];

@@ -109,7 +109,7 @@ export function SiteTeamPage({ site, header }: Props) {
       ListHeaderComponent={
         <View style={styles.summary}>
           <StaleDataBanner />
-          <TeamHero members={roster.flatMap(group => group.members)} />
+          {roster.length > 0 && <TeamHero members={roster.flatMap(group => group.members)} />}
           {notices.slice(0, MAX_LISTED_NOTICE_COUNT).map(notice => (
             <NoticeRow key={notice.id} notice={notice} />
           ))}

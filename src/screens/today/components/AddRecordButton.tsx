@@ -2,11 +2,9 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
 
 import type { MenuAction } from '../../../components/ui/ActionMenu';
-import { AddButton } from '../../../components/ui/AddButton';
-import { TileSheet } from '../../../components/ui/TileSheet';
+import { AddMenuButton } from '../../../components/ui/AddMenuButton';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 interface Props {
@@ -16,7 +14,6 @@ interface Props {
 
 export function AddRecordButton({ turbineId }: Props) {
   const navigation = useAppNavigation();
-  const [isOpen, setIsOpen] = useState(false);
 
   const actions: MenuAction[] = [
     {
@@ -47,15 +44,5 @@ export function AddRecordButton({ turbineId }: Props) {
     },
   ];
 
-  return (
-    <>
-      <AddButton label="Add" onPress={() => setIsOpen(true)} />
-      <TileSheet
-        visible={isOpen}
-        title="Start something new"
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
+  return <AddMenuButton title="Start something new" actions={actions} />;
 }
