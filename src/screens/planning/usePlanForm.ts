@@ -6,7 +6,6 @@ import {
   type Id,
   type ServicePlan,
 } from '../../api/generated';
-import { sendRequest } from '../../api/sendRequest';
 import { useToast } from '../../components/ui/useToast';
 import { createId } from '../../domain/createId';
 import { formatCount } from '../../domain/formatCount';
