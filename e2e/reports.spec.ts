@@ -64,7 +64,7 @@ test('a report and a day log entry written offline reach the server', async ({
 }) => {
   const note = 'Waited for the crane';
   const phone = await openPhone(ACCOUNTS.technician);
-  await phone.tap('Day log');
+  await phone.page.getByRole('tab', { name: 'Day log' }).click();
   await expect(phone.getByText('Entries')).toBeVisible();
   await phone.setOnline(false);
   await fillNewReport(phone);
