@@ -1,3 +1,4 @@
+import { CURSOR_PAGING } from './cursorPaging';
 import { api, type ServicePlanList } from './generated';
 
 const PAGE_SIZE = 200;
@@ -6,10 +7,7 @@ const PAGE_SIZE = 200;
 const servicePlanPagesApi = api.injectEndpoints({
   endpoints: build => ({
     servicePlanPages: build.infiniteQuery<ServicePlanList, void, string | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: lastPage => lastPage.next_cursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGING,
       query: ({ pageParam }) => ({
         url: '/service-plans',
         params: { limit: PAGE_SIZE, cursor: pageParam ?? undefined },
