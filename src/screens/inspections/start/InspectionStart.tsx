@@ -7,7 +7,6 @@ import { ScrollPage } from '../../../components/ui/ScrollPage';
 import { compareByUpdateDescending } from '../../../domain/checklists';
 import { useRecord } from '../../../hooks/useRecord';
 import { useCurrentRecords } from '../../../hooks/useRecords';
-import { useTemplates } from '../../../hooks/useReferenceData';
 import { useCurrentUser } from '../../../hooks/useSession';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { ChecklistChooser } from './ChecklistChooser';
@@ -25,7 +24,6 @@ export function InspectionStart({ taskId, turbineId, onOpen }: Props) {
   const user = useCurrentUser();
   const { record: task, status: taskStatus } = useRecord('task', taskId);
   const { isInitialLoad } = useSyncStatus();
-  const hasTemplates = useTemplates().length > 0;
   const ownDrafts = useCurrentRecords('inspection')
     .filter(({ status, inspector_id }) => status === 'draft' && inspector_id === user.id)
     .sort(compareByUpdateDescending);
@@ -49,7 +47,7 @@ export function InspectionStart({ taskId, turbineId, onOpen }: Props) {
   const isLoading =
     (isPredetermined && !errorMessage) || (taskId !== undefined && taskStatus === 'loading');
   const header = <BarHeader leading="close" title="New inspection" subtitle={task?.title} />;
-  if (isInitialLoad && !hasTemplates) {
+  if (isInitialLoad) {
     return (
       <ScrollPage header={header}>
         <InitialLoadState subject="Checklists" />
