@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { renderAsync } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastProvider } from '../components/ui/ToastProvider';
@@ -29,5 +29,7 @@ export async function renderWithServices(element: ReactElement, options?: TestAp
   }
 
   await renderAsync(element, { wrapper: Providers });
+  // FlashList updates its state in its first animation frame.
+  await act(() => new Promise<number>(resolve => requestAnimationFrame(resolve)));
   return app;
 }
