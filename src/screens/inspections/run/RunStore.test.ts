@@ -59,6 +59,18 @@ it('restores every answer after the app is killed at item 120 of 150', async () 
   });
 });
 
+it('gives an answer the same ID on two offline phones', async () => {
+  const template = createNumberedTemplate(1);
+  const inspection = createTestInspection({ status: 'draft' });
+  const firstRun = new RunStore(inspection, template, jest.fn());
+  const secondRun = new RunStore(inspection, template, jest.fn());
+
+  await passItems(firstRun, 0, 1);
+  await passItems(secondRun, 0, 1);
+
+  expect(secondRun.getAnswer('item-1')).toMatchObject({ id: firstRun.getAnswer('item-1')?.id });
+});
+
 it('sends 150 offline answers in at most 4 requests', async () => {
   const { runStore, reconnectAndListSaves } = await startOfflineRun(createNumberedTemplate(150));
   await passItems(runStore, 0, 150);

@@ -7,9 +7,9 @@ import type {
   ItemResult,
 } from '../../../api/generated';
 import { countResults, listChecklistItems } from '../../../domain/checklists';
-import { createId } from '../../../domain/createId';
 import type { LocalInspection } from '../../../redux/records/types';
 import {
+  createEmptyAnswer,
   toAnswer,
   toResultInput,
   validateAnswer,
@@ -91,7 +91,7 @@ export class RunStore {
   }
 
   updateAnswer(itemKey: string, update: (answer: Answer) => Answer): void {
-    const answer = this.getAnswer(itemKey) ?? { id: createId(), note: '', readingText: '' };
+    const answer = this.getAnswer(itemKey) ?? createEmptyAnswer(this.inspection.id, itemKey);
     this.answers.set(itemKey, { ...update(answer), colleagueId: undefined });
     this.editedKeys.add(itemKey);
     this.unstoredKeys.add(itemKey);

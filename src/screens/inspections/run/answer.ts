@@ -1,3 +1,6 @@
+// The v5 of react-native-uuid does not follow RFC 9562: it keeps the hash's hex characters.
+import { v5 as deriveUuid } from 'uuid';
+
 import type {
   ChecklistItem,
   InspectionItemResult,
@@ -31,6 +34,15 @@ export interface Answer {
 }
 
 export type AnswerErrorCode = ItemErrorCode | 'reading_invalid';
+
+/** Attachments name their answer's ID, so two offline phones must give an item the same one. */
+export function createEmptyAnswer(inspectionId: string, itemKey: string): Answer {
+  return {
+    id: deriveUuid(`${inspectionId}/${itemKey}`, deriveUuid.URL),
+    note: '',
+    readingText: '',
+  };
+}
 
 export function toAnswer(itemResult: InspectionItemResult, inspectorId: string): Answer {
   return {
