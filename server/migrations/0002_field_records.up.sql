@@ -109,6 +109,7 @@ CREATE INDEX tasks_created_index ON tasks (site_id, created_at DESC, id DESC);
 CREATE INDEX tasks_status_index ON tasks (site_id, status, created_at DESC, id DESC);
 CREATE INDEX tasks_assignee_index ON tasks (assignee_id, site_id, created_at DESC, id DESC);
 CREATE INDEX tasks_crew_index ON tasks (crew_id) WHERE crew_id IS NOT NULL;
+CREATE INDEX tasks_template_index ON tasks (template_version_id) WHERE template_version_id IS NOT NULL;
 CREATE INDEX tasks_source_index ON tasks (source_inspection_id)
     WHERE source_inspection_id IS NOT NULL;
 CREATE INDEX tasks_escalation_index ON tasks (escalation_due_at)
@@ -203,6 +204,7 @@ CREATE TABLE inspections (
 CREATE INDEX inspections_change_index ON inspections (site_id, change_number);
 CREATE INDEX inspections_updated_index ON inspections (site_id, updated_at);
 CREATE INDEX inspections_draft_index ON inspections (site_id) WHERE status = 'draft';
+CREATE INDEX inspections_template_index ON inspections (template_version_id);
 CREATE INDEX inspections_task_index ON inspections (task_id) WHERE task_id IS NOT NULL;
 
 ALTER TABLE tasks ADD FOREIGN KEY (source_inspection_id) REFERENCES inspections;
