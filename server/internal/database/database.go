@@ -72,6 +72,17 @@ func Transact[Result any](ctx context.Context, pool *pgxpool.Pool, run func(tx p
 	return result, err
 }
 
+// UseConnection calls run with one connection, so that its queries wait for the pool only once.
+// Otherwise a burst of requests advances in step, and each holds its partial result until the end.
+func UseConnection[Result any](ctx context.Context, pool *pgxpool.Pool, run func(querier Querier) (Result, error)) (Result, error) {
+	var result Result
+	err := pool.AcquireFunc(ctx, func(connection *pgxpool.Conn) (err error) {
+		result, err = run(connection)
+		return err
+	})
+	return result, err
+}
+
 // QueryAll returns every row. The slice is never nil, so it encodes as a JSON array.
 func QueryAll[Row any](ctx context.Context, querier Querier, scan pgx.RowToFunc[Row], sql string, args ...any) ([]Row, error) {
 	rows, err := querier.Query(ctx, sql, args...)

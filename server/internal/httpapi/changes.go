@@ -7,11 +7,14 @@ import (
 
 	"uptower/api"
 	"uptower/internal/changefeed"
+	"uptower/internal/database"
 )
 
 // ListChanges implements GET /sync/changes.
 func (h *Handlers) ListChanges(c *gin.Context, params api.ListChangesParams) {
-	page, err := changefeed.ReadPage(c.Request.Context(), h.Pool, getCaller(c), params, h.Now())
+	page, err := database.UseConnection(c.Request.Context(), h.Pool, func(querier database.Querier) (api.ChangePage, error) {
+		return changefeed.ReadPage(c.Request.Context(), querier, getCaller(c), params, h.Now())
+	})
 	respond(c, http.StatusOK, page, err)
 }
 

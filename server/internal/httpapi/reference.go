@@ -10,12 +10,15 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"uptower/api"
+	"uptower/internal/database"
 	"uptower/internal/reference"
 )
 
 // GetReferenceData implements GET /reference-data.
 func (h *Handlers) GetReferenceData(c *gin.Context, params api.GetReferenceDataParams) {
-	data, err := reference.Load(c.Request.Context(), h.Pool, getCaller(c))
+	data, err := database.UseConnection(c.Request.Context(), h.Pool, func(querier database.Querier) (api.ReferenceData, error) {
+		return reference.Load(c.Request.Context(), querier, getCaller(c))
+	})
 	if err != nil {
 		respondError(c, err)
 		return
