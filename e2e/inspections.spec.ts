@@ -110,8 +110,8 @@ test('a task completes on an inspection run offline across a restart', async ({
   await phone.tap('Finish');
   await phone.tap('Submit inspection');
   await expect(phone.getByText('Failed items')).toBeVisible();
-  await phone.tap('Back');
-  await phone.tap('Complete');
+  await phone.tap('Complete task');
+  await expect(phone.getByText(/^Completed · /)).toBeVisible();
   await phone.setOnline(true);
 
   await expect.poll(async () => (await getTask(server, task.id)).status).toBe('completed');

@@ -27,6 +27,8 @@ test('capturing and viewing', async ({ openPhone, server, capture }) => {
   await takePhoto(phone);
   await phone.tap('Add video');
   await phone.tap('Start recording');
+  // Resizing pauses the preview's camera, so the video gets its frames before the capture.
+  await expect(phone.getByText(/^Recording 0:0[2-9]/)).toBeVisible();
   await capture(phone, 'recording');
   await phone.tap('Stop recording');
   await phone.tap('Done');
@@ -52,6 +54,7 @@ test('capturing and viewing', async ({ openPhone, server, capture }) => {
   await capture(supervisorPhone, 'gallery', { fullHeight: true });
   await supervisorPhone.tap('Video 4, Uploaded');
   await capture(supervisorPhone, 'video');
+  await expect(supervisorPhone.page.locator('video')).toBeVisible();
   await supervisorPhone.setOnline(false);
   await supervisorPhone.tap('Previous');
   await supervisorPhone.tap('Next');

@@ -21,6 +21,10 @@ test('a hold and an update on Today', async ({ openPhone, capture, server }) => 
   await phone.setOnline(false);
   await phone.tap('Acknowledge and pause');
   await capture(phone, 'today-acknowledged-offline');
+  await phone.tap('Open next task');
+  await expect(phone.getByText('Weather hold in force')).toBeVisible();
+  await capture(phone, 'task-hold');
+  await phone.tap('Back');
   await phone.setOnline(true);
 
   const supervisor = await openPhone(ACCOUNTS.supervisor);

@@ -14,6 +14,7 @@ const LIST_ROUTES: Record<string, RouteArguments> = {
   turbines: ['Turbines'],
   sites: ['Sites'],
   'error-codes': ['ErrorCodes'],
+  notices: ['Notices'],
   'new-inspection': ['InspectionRun'],
 };
 
@@ -86,11 +87,12 @@ test('other skeletons', async ({ openPhone, capture }) => {
   const routes: Record<string, RouteArguments> = {
     'day-log': ['DayLog'],
     drafts: ['Drafts'],
+    review: ['ReviewQueue'],
     templates: ['Templates'],
     template: ['TemplateDetail', { templateId: UNKNOWN_ID }],
     hours: ['HoursExport'],
   };
-  const delayedPaths = [...DOWNLOAD_PATHS, '/templates', '/day-logs'];
+  const delayedPaths = [...DOWNLOAD_PATHS, '/templates', '/day-logs', '/history'];
   const phone = await openPhone(ACCOUNTS.supervisor, {
     beforeLaunch: newPhone => Promise.all(delayedPaths.map(path => newPhone.delayRequests(path))),
   });

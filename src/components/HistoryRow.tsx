@@ -40,6 +40,11 @@ export function HistoryRow({ item, showsAuthor = false }: Props) {
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => openRecord(item)}
     >
+      {!showsAuthor && item.type === 'report' && item.title !== '' && (
+        <AppText variant="secondary" color="text" numberOfLines={2} style={styles.solution}>
+          {item.summary}
+        </AppText>
+      )}
       <Badge {...getHistoryAppearance(item)} />
       <SyncStateIndicator syncState={syncState} />
       {showsAuthor && (
@@ -47,15 +52,10 @@ export function HistoryRow({ item, showsAuthor = false }: Props) {
           {author?.display_name}
         </AppText>
       )}
-      {!showsAuthor && item.type === 'report' && item.title !== '' && (
-        <AppText variant="secondary" color="text" numberOfLines={2} style={styles.solution}>
-          {item.summary}
-        </AppText>
-      )}
     </CardRow>
   );
 }
 
 const styles = StyleSheet.create({
-  solution: { flexGrow: 1, flexBasis: '50%' },
+  solution: { width: '100%' },
 });

@@ -15,5 +15,5 @@ export const newRecordTiles = {
     icon: ClipboardCheck,
     tone: 'warning',
   },
-  task: { label: 'Task', description: 'One job on one turbine', icon: ListPlus },
+  task: { label: 'New task', description: 'One job on one turbine', icon: ListPlus },
 } satisfies Record<string, Omit<MenuAction, 'onPress'>>;

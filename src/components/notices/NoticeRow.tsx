@@ -38,7 +38,7 @@ export function NoticeRow({ notice }: Props) {
 
   return (
     <CardRow
-      leading={<IconTile icon={appearance.icon} tone={tone} />}
+      leading={<IconTile large icon={appearance.icon} tone={tone} />}
       title={notice.text}
       subtitle={formatByline(notice.created_by, notice.created_at)}
       onPress={() => navigation.navigate('NoticeDetail', { noticeId: notice.id })}

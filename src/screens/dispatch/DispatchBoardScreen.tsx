@@ -1,7 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { PinnedNotices } from '../../components/notices/PinnedNotices';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
@@ -13,14 +12,13 @@ import { AddButton } from '../../components/ui/AddButton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { NoMatchesState } from '../../components/ui/NoMatchesState';
-import { SearchField } from '../../components/ui/SearchField';
+import { HeaderSearchField } from '../../components/ui/HeaderSearchField';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { useIsNarrowWindow } from '../../components/ui/useIsNarrowWindow';
 import { formatLongDate, getSiteDate } from '../../domain/siteTime';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useClock';
 import { useSites, useSiteTimezone } from '../../hooks/useReferenceData';
-import { spacing } from '../../theme/metrics';
 import { DispatchCounts } from './components/DispatchCounts';
 import { DispatchFilterChips } from './components/DispatchFilterChips';
 import { UNFILTERED_BOARD, hasActiveFilters } from './dispatchFilters';
@@ -56,15 +54,13 @@ export function DispatchBoardScreen() {
             <NotificationBell />
           </TabHeader>
           {isSearching && (
-            <View style={styles.search}>
-              <SearchField
-                autoFocus
-                label="Search tasks"
-                placeholder="Title, turbine, code or person"
-                value={filters.searchText}
-                onChangeText={searchText => setFilters({ ...filters, searchText })}
-              />
-            </View>
+            <HeaderSearchField
+              autoFocus
+              label="Search tasks"
+              placeholder="Title, turbine, code or person"
+              value={filters.searchText}
+              onChangeText={searchText => setFilters({ ...filters, searchText })}
+            />
           )}
           <DispatchFilterChips
             filters={filters}
@@ -102,7 +98,3 @@ export function DispatchBoardScreen() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
-});

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { Task } from '../../api/generated';
+import type { Notice, Task } from '../../api/generated';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useHasJustChanged';
 import { taskScreens } from '../../navigation/groups/tasks';
 import {
@@ -143,5 +143,39 @@ describe('TaskDetailScreen', () => {
 
     expect(screen.getByText(/storage|space/i)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['warns during', undefined, 1],
+    ['does not warn after', '2027-01-12T09:00:00Z', 0],
+  ])('%s a weather hold', async (_, clearedAt, expectedCount) => {
+    const { site_id, created_at } = createTestTask();
+    const hold: Notice = {
+      id: 'hold',
+      site_id,
+      kind: 'weather_hold',
+      text: 'Lightning nearby',
+      created_by: TEST_SUPERVISOR_ID,
+      created_at,
+      cleared_at: clearedAt,
+      acknowledgements: [],
+      change_number: 1,
+    };
+
+    await renderTask({ status: 'accepted' }, { records: { notice: [hold] } });
+
+    expect(screen.queryAllByText(hold.text)).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    ['another task', 1],
+    [TASK_ID, 0],
+  ])('lists a report of "%s" as a past fix %d times', async (taskId, expectedCount) => {
+    const error_codes = ['E-104'];
+    const records = { report: [createTestReport({ task_id: taskId, error_codes })] };
+
+    await renderTask({ status: 'in_progress', error_codes }, { records, isOnline: false });
+
+    expect(screen.queryAllByText('What fixed E-104 before')).toHaveLength(expectedCount);
   });
 });

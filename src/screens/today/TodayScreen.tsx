@@ -8,8 +8,9 @@ import { SyncBadge } from '../../components/SyncBadge';
 import { TaskListPage } from '../../components/tasks/TaskListPage';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { useIsNarrowWindow } from '../../components/ui/useIsNarrowWindow';
 import { formatCount } from '../../domain/formatCount';
-import { formatLongDate, getSiteDate } from '../../domain/siteTime';
+import { formatLongDate, formatShortDate, getSiteDate } from '../../domain/siteTime';
 import { useNow } from '../../hooks/useClock';
 import { useGetTimezone } from '../../hooks/useGetTimezone';
 import { useCurrentRecords } from '../../hooks/useRecords';
@@ -34,15 +35,13 @@ export function TodayScreen() {
     () => buildTodayPlan(tasks, user, nowMs, getTimezone),
     [tasks, user, nowMs, getTimezone],
   );
+  const dateLabel = useIsNarrowWindow() ? formatShortDate(today, today) : formatLongDate(today);
   const siteLabel = sites.length > 1 ? formatCount(sites.length, 'site') : sites[0]?.name;
 
   return (
     <TaskListPage
       header={
-        <TabHeader
-          title="Today"
-          overline={[formatLongDate(today), siteLabel].filter(Boolean).join(' · ')}
-        >
+        <TabHeader title="Today" overline={[dateLabel, siteLabel].filter(Boolean).join(' · ')}>
           <SyncBadge />
           <NotificationBell />
         </TabHeader>

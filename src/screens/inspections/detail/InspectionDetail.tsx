@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useMemo } from 'react';
 import { SharePdfButton } from '../../../components/exports/SharePdfButton';
 import { InspectionReviewBar } from '../../../components/review/InspectionReviewBar';
@@ -16,6 +17,7 @@ import { FollowUps } from './FollowUps';
 import { InspectionFacts } from './InspectionFacts';
 import { InspectionSummary } from './InspectionSummary';
 import { ResultCard } from './ResultCard';
+import { useCompleteTaskAction } from './useCompleteTaskAction';
 import { useFollowUpTasks } from './useFollowUpTasks';
 
 /** The read-only view of an inspection. */
@@ -23,6 +25,7 @@ export function InspectionDetail({ inspection, template }: InspectionProps) {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const canEdit = useCanEditInspection(inspection);
+  const completeTaskAction = useCompleteTaskAction(inspection);
   const followUpTasks = useFollowUpTasks(inspection);
   const rows = useMemo(
     () => listDetailRows(template.sections, inspection.results),
@@ -50,6 +53,13 @@ export function InspectionDetail({ inspection, template }: InspectionProps) {
   }
 
   function renderFooter() {
+    if (completeTaskAction) {
+      return (
+        <ActionBar>
+          <Button {...completeTaskAction} icon={Check} />
+        </ActionBar>
+      );
+    }
     if (canReview(inspection, user) && !inspection.review) {
       return <InspectionReviewBar inspection={inspection} />;
     }

@@ -70,7 +70,13 @@ export function NoticeForm(source: NoticeFormSource) {
       )}
       <Card>
         {!onlySiteId && (
-          <FormSelectField control={control} name="site_id" label="Site" options={siteOptions} />
+          <FormSelectField
+            control={control}
+            name="site_id"
+            label="Site"
+            placeholder="Choose a site"
+            options={siteOptions}
+          />
         )}
         {isHold && (
           <Inline>

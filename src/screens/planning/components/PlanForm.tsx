@@ -61,6 +61,7 @@ export function PlanForm(source: PlanFormSource) {
         {!isEditing && !onlySiteId && (
           <SelectField
             label="Site"
+            placeholder="Choose a site"
             options={siteOptions}
             value={siteId}
             error={form.formState.errors.site_id?.message}

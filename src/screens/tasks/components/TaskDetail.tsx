@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { WeatherHoldBanner } from '../../../components/notices/WeatherHoldBanner';
 import { PastFixesCard } from '../../../components/pastFixes/PastFixesCard';
 import { RecordSyncNotice } from '../../../components/RecordSyncNotice';
 import { BarHeader } from '../../../components/ui/BarHeader';
@@ -40,6 +41,7 @@ export function TaskDetail({ task }: Props) {
         footer={hasActions && <TaskActionBar task={task} onOpenSheet={setOpenSheet} />}
         onRefresh={refresh}
       >
+        {!isFinalStatus(task.status) && <WeatherHoldBanner siteId={task.site_id} />}
         <RecordSyncNotice recordId={task.id} />
         <TaskHeading task={task} />
         <TaskStatusCard task={task} onOpenSheet={setOpenSheet} />
@@ -48,7 +50,11 @@ export function TaskDetail({ task }: Props) {
           <FollowUpSource inspectionId={task.source_inspection_id} itemKey={task.source_item_key} />
         )}
         {!isFinalStatus(task.status) && (
-          <PastFixesCard turbineId={task.turbine_id} errorCodes={task.error_codes} />
+          <PastFixesCard
+            turbineId={task.turbine_id}
+            errorCodes={task.error_codes}
+            excludedTaskId={task.id}
+          />
         )}
         <TaskFacts task={task} />
         <LinkedRecordList task={task} />

@@ -19,7 +19,7 @@ export function TaskMenu({ task, onOpenSheet }: TaskControlProps) {
   // Anyone can report work on a task, even after it was reassigned or cancelled.
   const actions: MenuAction[] = [
     {
-      label: 'Write a report',
+      label: 'Write report',
       icon: FilePlus,
       onPress: () => navigation.navigate('ReportEditor', { taskId }),
     },

@@ -58,7 +58,7 @@ export function MemberRow({ member, site }: Props) {
       <AppText
         key="start"
         variant="secondary"
-      >{`since ${formatEventTime(getStatusStartTime(task), site.timezone, nowMs)}`}</AppText>
+      >{`Since ${formatEventTime(getStatusStartTime(task), site.timezone, nowMs)}`}</AppText>
     ),
     otherTags.size > 0 && <Badge key="others" label={`Also on ${[...otherTags].join(', ')}`} />,
     isSupervisor && hasUnacknowledgedHold && (
@@ -68,10 +68,11 @@ export function MemberRow({ member, site }: Props) {
 
   return (
     <CardRow
-      leading={<Avatar name={person.display_name} />}
+      leading={
+        turbine ? <TurbineTag tag={turbine.tag} /> : <Avatar large name={person.display_name} />
+      }
       title={person.id === user.id ? `${person.display_name} (you)` : person.display_name}
       subtitle={task?.title ?? workload}
-      trailing={turbine && <TurbineTag tag={turbine.tag} />}
       onPress={task || isSupervisor ? openWork : undefined}
     >
       {details.length > 0 && details}

@@ -12,13 +12,14 @@ import { ListPage } from '../../../components/ui/ListPage';
 import type { Option } from '../../../components/ui/option';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { TextLink } from '../../../components/ui/TextLink';
-import { compareNotices } from '../../../domain/notices';
+import { compareNotices, isActiveHold } from '../../../domain/notices';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useClock';
 import { useCurrentRecords } from '../../../hooks/useRecords';
 import { useCrews, usePeople } from '../../../hooks/useReferenceData';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { useCurrentUser } from '../../../hooks/useSession';
+import type { LocalNotice } from '../../../redux/records/types';
 import { spacing } from '../../../theme/metrics';
 import { buildRoster } from '../roster';
 import { listActivityRows, listRosterRows, type TeamRow } from '../teamRows';
@@ -56,6 +57,7 @@ export function SiteTeamPage({ site, header }: Props) {
   const notices = useCurrentRecords('notice')
     .filter(notice => notice.site_id === site.id && !notice.cleared_at)
     .sort(compareNotices);
+  const listedNotices = notices.slice(0, MAX_LISTED_NOTICE_COUNT);
 
   const roster = useMemo(
     () => buildRoster({ people, crews, tasks }, site, nowMs),
@@ -87,7 +89,7 @@ export function SiteTeamPage({ site, header }: Props) {
         title="No technicians yet"
         message="Invite your crews to see who is on which turbine."
         action={{
-          label: 'Invite someone',
+          label: 'Invite person',
           onPress: () => navigation.navigate('AccountEditor', { siteId: site.id }),
         }}
       />
@@ -109,10 +111,9 @@ export function SiteTeamPage({ site, header }: Props) {
       ListHeaderComponent={
         <View style={styles.summary}>
           <StaleDataBanner />
+          {listedNotices.filter(isActiveHold).map(renderNotice)}
           {roster.length > 0 && <TeamHero members={roster.flatMap(group => group.members)} />}
-          {notices.slice(0, MAX_LISTED_NOTICE_COUNT).map(notice => (
-            <NoticeRow key={notice.id} notice={notice} />
-          ))}
+          {listedNotices.filter(notice => !isActiveHold(notice)).map(renderNotice)}
           {notices.length > MAX_LISTED_NOTICE_COUNT && (
             <TextLink label="See all notices" onPress={() => navigation.navigate('Notices')} />
           )}
@@ -130,6 +131,10 @@ export function SiteTeamPage({ site, header }: Props) {
       addButton={isSupervisor && <SupervisorAddButton siteId={site.id} />}
     />
   );
+}
+
+function renderNotice(notice: LocalNotice) {
+  return <NoticeRow key={notice.id} notice={notice} />;
 }
 
 const styles = StyleSheet.create({

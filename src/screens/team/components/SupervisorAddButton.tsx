@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 
 import type { Id } from '../../../api/generated';
+import { newRecordTiles } from '../../../components/newRecordTiles';
 import { useNewNoticeActions } from '../../../components/notices/useNewNoticeActions';
 import type { MenuAction } from '../../../components/ui/ActionMenu';
 import { AddMenuButton } from '../../../components/ui/AddMenuButton';
@@ -17,12 +17,7 @@ export function SupervisorAddButton({ siteId }: Props) {
   const noticeActions = useNewNoticeActions(siteId);
 
   const actions: MenuAction[] = [
-    {
-      label: 'New task',
-      description: 'One job on one turbine',
-      icon: ListPlus,
-      onPress: () => navigation.navigate('TaskEditor'),
-    },
+    { ...newRecordTiles.task, onPress: () => navigation.navigate('TaskEditor') },
     {
       label: 'Plan a service',
       description: 'Many turbines, or repeating',

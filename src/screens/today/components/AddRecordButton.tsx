@@ -1,8 +1,6 @@
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import FilePlus from 'lucide-react-native/icons/file-plus';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
+import { newRecordTiles } from '../../../components/newRecordTiles';
 import type { MenuAction } from '../../../components/ui/ActionMenu';
 import { AddMenuButton } from '../../../components/ui/AddMenuButton';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -16,26 +14,12 @@ export function AddRecordButton({ turbineId }: Props) {
   const navigation = useAppNavigation();
 
   const actions: MenuAction[] = [
+    { ...newRecordTiles.report, onPress: () => navigation.navigate('ReportEditor') },
     {
-      label: 'Report',
-      description: 'A fault and its fix',
-      icon: FilePlus,
-      tone: 'success',
-      onPress: () => navigation.navigate('ReportEditor'),
-    },
-    {
-      label: 'Log entry',
-      description: 'Travel, work, standby',
-      icon: NotebookPen,
+      ...newRecordTiles.dayLogEntry,
       onPress: () => navigation.navigate('DayLogEditor', { turbineId }),
     },
-    {
-      label: 'Inspection',
-      description: 'Run a checklist',
-      icon: ClipboardCheck,
-      tone: 'warning',
-      onPress: () => navigation.navigate('InspectionRun'),
-    },
+    { ...newRecordTiles.inspection, onPress: () => navigation.navigate('InspectionRun') },
     {
       label: 'Question',
       description: 'Ask the assistant',
