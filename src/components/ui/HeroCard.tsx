@@ -24,7 +24,7 @@ export function HeroCard({ illustration = 'faint', children }: Props) {
   return (
     <View style={styles.card}>
       <Gradient kind="hero" borderRadius={radii.card} />
-      <View aria-hidden style={styles.illustration}>
+      <View aria-hidden style={[styles.illustration, isNarrow && styles.illustrationBehindText]}>
         <Svg width="100%" height="100%" viewBox="0 0 160 184" preserveAspectRatio="xMaxYMax meet">
           <TurbineShape
             x={42}
@@ -63,6 +63,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.raised,
   },
   illustration: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '44%' },
+  // Keeps the text's contrast at 4.5:1.
+  illustrationBehindText: { opacity: 0.5 },
   content: { width: '80%', gap: spacing.sm },
   fullContent: { width: '100%' },
   narrowContent: { width: '68%' },

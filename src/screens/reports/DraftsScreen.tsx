@@ -1,11 +1,11 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { Fragment } from 'react';
 
+import { InitialLoadState } from '../../components/InitialLoadState';
 import { SyncBadge } from '../../components/SyncBadge';
 import { AddButton } from '../../components/ui/AddButton';
 import { BarHeader } from '../../components/ui/BarHeader';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { ScrollPage } from '../../components/ui/ScrollPage';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { toMilliseconds } from '../../domain/siteTime';
@@ -21,7 +21,7 @@ import { UnfinishedReportRow } from './components/UnfinishedReportRow';
 export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>) {
   const user = useCurrentUser();
   const { refresh } = useRefresh();
-  const { isInitialLoad, lastError } = useSyncStatus();
+  const { isInitialLoad } = useSyncStatus();
   const unfinishedReports = useUnfinishedReports();
   const reports = useCurrentRecords('report');
   const inspections = useCurrentRecords('inspection');
@@ -38,7 +38,6 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>) {
   ].filter(section => section.records.length > 0);
 
   const isEmpty = unfinishedReports.length + drafts.length === 0;
-  const isLoading = isInitialLoad && !lastError;
   const newReportAction = { label: 'New report', onPress: () => navigation.push('ReportEditor') };
 
   return (
@@ -51,8 +50,8 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>) {
       addButton={!isEmpty && <AddButton {...newReportAction} />}
       onRefresh={refresh}
     >
-      {isEmpty && isLoading && <ListSkeleton rowCount={2} />}
-      {isEmpty && !isLoading && (
+      {isEmpty && isInitialLoad && <InitialLoadState subject="Drafts" />}
+      {isEmpty && !isInitialLoad && (
         <EmptyState
           icon={PencilLine}
           title="No drafts"
