@@ -19,7 +19,7 @@ describe('error codes', () => {
 
   it.each([
     ['A'.repeat(21), 'A code has at most 20 characters'],
-    ['E.104', 'A code can have only letters, digits, - and _'],
+    ['E.104', 'A code can have only letters, digits, hyphens and underscores'],
   ])('rejects %s with the cause', (code, expectedMessage) => {
     expect(validateErrorCode(code)).toBe(expectedMessage);
   });

@@ -31,5 +31,5 @@ export function validateErrorCode(code: string): string | undefined {
   }
   return code.length > MAX_ERROR_CODE_LENGTH
     ? `A code has at most ${MAX_ERROR_CODE_LENGTH} characters`
-    : 'A code can have only letters, digits, - and _';
+    : 'A code can have only letters, digits, hyphens and underscores';
 }

@@ -51,7 +51,10 @@ export function TurbinesScreen({ navigation, route }: ScreenProps<'Turbines'>) {
     <ListPage
       header={
         <>
-          <BarHeader title="Turbines" subtitle={formatCount(options.length, 'turbine')}>
+          <BarHeader
+            title="Turbines"
+            subtitle={options.length > 0 && formatCount(options.length, 'turbine')}
+          >
             {isSupervisor && (
               <IconButton icon={FileUp} label="Import turbines" onPress={openImport} />
             )}
@@ -72,14 +75,15 @@ export function TurbinesScreen({ navigation, route }: ScreenProps<'Turbines'>) {
                 onChange={setSiteId}
               />
             )}
-            {STATUS_OPTIONS.map(({ value, label }) => (
-              <Chip
-                key={value}
-                label={`${label} ${matches.filter(turbine => turbine.status === value).length}`}
-                selected={value === status}
-                onPress={() => setStatus(value === status ? undefined : value)}
-              />
-            ))}
+            {options.length > 0 &&
+              STATUS_OPTIONS.map(({ value, label }) => (
+                <Chip
+                  key={value}
+                  label={`${label} ${matches.filter(turbine => turbine.status === value).length}`}
+                  selected={value === status}
+                  onPress={() => setStatus(value === status ? undefined : value)}
+                />
+              ))}
           </ChipRow>
         </>
       }
