@@ -18,6 +18,7 @@ import { useSites } from '../../hooks/useReferenceData';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useTurbineOptions } from '../../hooks/useTurbineOptions';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { listAppearanceOptions, turbineStatusAppearances } from '../../theme/appearances';
 import { EmptyRegisterState } from './components/EmptyRegisterState';
@@ -29,6 +30,7 @@ export function TurbinesScreen({ navigation, route }: ScreenProps<'Turbines'>) {
   const isSupervisor = useCurrentUser().role === 'supervisor';
   const sites = useSites();
   const turbines = useCurrentRecords('turbine');
+  const { isInitialLoad } = useSyncStatus();
   const { refresh } = useRefresh();
   const [searchText, setSearchText] = useState('');
   const [siteId, setSiteId] = useState(route.params?.siteId);
@@ -53,7 +55,7 @@ export function TurbinesScreen({ navigation, route }: ScreenProps<'Turbines'>) {
         <>
           <BarHeader
             title="Turbines"
-            subtitle={options.length > 0 && formatCount(options.length, 'turbine')}
+            subtitle={!isInitialLoad && formatCount(options.length, 'turbine')}
           >
             {isSupervisor && (
               <IconButton icon={FileUp} label="Import turbines" onPress={openImport} />
