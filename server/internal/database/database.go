@@ -38,8 +38,9 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		config.MaxConns = defaultPoolSize
 	}
 	config.ConnConfig.RuntimeParams["timezone"] = "UTC"
-	// Compiling costs more than it saves on queries this short.
+	// Compiling and starting parallel workers cost more than they save on queries this short.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	config.ConnConfig.RuntimeParams["max_parallel_workers_per_gather"] = "0"
 	// With the default 4 MB, a search for a common word loses track of its rows and rereads whole pages.
 	config.ConnConfig.RuntimeParams["work_mem"] = "32MB"
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {

@@ -36,16 +36,19 @@ func (r Reader) CountReports(ctx context.Context, filter Filter, limit int) (Rep
 	condition, args := filter.buildCondition(r.caller)
 	args["limit"] = limit
 	// The newest reports are on the turbines that reported last, so only their entries are read.
+	// IS TRUE keeps the planner from also reading the code index for the whole fleet.
 	counts, err := queryRows[ReportCount](ctx, r, "count reports", `
 		WITH totals AS (
 			SELECT turbine_id, sum(entry_count) AS entry_count, max(occurred_at) AS newest_at
 			FROM `+filter.selectCountSource()+` WHERE `+condition+` GROUP BY turbine_id
 		), candidates AS MATERIALIZED (
-			SELECT * FROM history_entries
+			SELECT id, occurred_at FROM history_entries entry
 			WHERE turbine_id = ANY(ARRAY(SELECT turbine_id FROM totals ORDER BY newest_at DESC LIMIT @limit))
+				AND occurred_at >= coalesce((SELECT newest_at FROM totals ORDER BY newest_at DESC OFFSET @limit LIMIT 1), '-infinity')
+				AND (`+condition+`) IS TRUE
 		)
 		SELECT coalesce(sum(entry_count), 0)::integer AS count,
-			ARRAY(SELECT id FROM candidates entry WHERE `+condition+newestFirst+` LIMIT @limit) AS newest_ids
+			ARRAY(SELECT id FROM candidates entry`+newestFirst+` LIMIT @limit) AS newest_ids
 		FROM totals`, args)
 	if err != nil {
 		return ReportCount{}, err

@@ -28,10 +28,10 @@ func (r Reader) listItemsBefore(ctx context.Context, filter Filter, before *sort
 			) coded, LATERAL (SELECT * FROM history_entries WHERE id = coded.id OFFSET 0) entry
 			WHERE ` + condition + ` ORDER BY coded.occurred_at DESC, coded.id DESC`
 	}
-	// Unless a type or a code may be rare, one plan suits all arguments. The limit is a literal,
+	// Unless the matching entries may be rare, one plan suits all arguments. The limit is a literal,
 	// because PostgreSQL does not reuse a plan whose limit is a parameter.
 	mode := pgx.QueryExecModeCacheStatement
-	if len(filter.Types) > 0 || filter.ErrorCode != "" {
+	if len(filter.Types) > 0 || filter.ErrorCode != "" || filter.AwaitingReview {
 		mode = pgx.QueryExecModeCacheDescribe
 	}
 	rows, err := r.querier.Query(ctx, `SELECT `+itemColumns+` FROM `+source+` LIMIT `+strconv.Itoa(limit), mode, args)
