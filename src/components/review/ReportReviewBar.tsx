@@ -4,9 +4,9 @@ import { MAX_REPORT_REVISION } from '../../domain/reportValidation';
 import { useFieldCommands } from '../../hooks/useFieldCommands';
 import { usePerson } from '../../hooks/useReferenceData';
 import type { LocalReport } from '../../redux/records/types';
+import { AutosavedReasonSheet } from '../AutosavedReasonSheet';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
-import { ReasonSheet } from '../ui/ReasonSheet';
 import { useToast } from '../ui/useToast';
 import { MarkReviewedButton } from './MarkReviewedButton';
 
@@ -52,7 +52,8 @@ export function ReportReviewBar({ report, onAmend }: Props) {
           />
         )}
       </ActionBar>
-      <ReasonSheet
+      <AutosavedReasonSheet
+        autosaveKey={`reviewNote/${id}`}
         visible={isAsking}
         title="Ask for changes"
         message={`${authorName} is notified. The report returns to your queue when it’s amended.`}

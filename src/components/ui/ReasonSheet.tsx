@@ -1,3 +1,4 @@
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -11,6 +12,7 @@ interface Props extends SheetProps {
   /** The text field's label. */
   label?: string;
   placeholder?: string;
+  initialText?: string;
   /** Common reasons that fill the field with one tap. */
   suggestions?: readonly string[];
   optional?: boolean;
@@ -21,6 +23,9 @@ interface Props extends SheetProps {
   destructive?: boolean;
   /** Receives the trimmed text. The sheet closes when it resolves and keeps the text when it rejects. */
   onSubmit: (reason: string) => unknown;
+  onChangeText?: (text: string) => unknown;
+  /** Shown above the message. */
+  children?: ReactNode;
 }
 
 /** Asks for a short text before an action. The text survives dismissing the sheet. */
@@ -28,6 +33,7 @@ export function ReasonSheet({
   message,
   label = 'Reason',
   placeholder,
+  initialText = '',
   suggestions = [],
   optional = false,
   requiredMessage = 'Give a reason',
@@ -35,11 +41,22 @@ export function ReasonSheet({
   confirmLabel,
   destructive = false,
   onSubmit,
+  onChangeText,
+  children,
   ...sheetProps
 }: Props) {
-  const { control, formState, handleSubmit, reset, setError } = useForm({
-    defaultValues: { reason: '' },
+  const { control, formState, handleSubmit, reset, setError, subscribe } = useForm({
+    defaultValues: { reason: initialText },
   });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onChangeText?.(values.reason),
+      }),
+    [subscribe, onChangeText],
+  );
 
   const submitReason = handleSubmit(async ({ reason }) => {
     if (!optional && reason.trim() === '') {
@@ -68,6 +85,7 @@ export function ReasonSheet({
         />
       }
     >
+      {children}
       {message ? <AppText>{message}</AppText> : null}
       {suggestions.length > 0 && (
         <Inline>

@@ -80,6 +80,19 @@ describe('review', () => {
     ]);
   });
 
+  it('restores an unsent note when the report is opened again', async () => {
+    await renderQueue({ report: [REPORT] });
+    await pushRoute(REPORT_ROUTE);
+    await pressControl('Ask for changes');
+    await enterText('What needs changing?', 'Which motor?');
+    await pressControl('Back');
+
+    await pushRoute(REPORT_ROUTE);
+    await pressControl('Ask for changes');
+
+    expect(screen.getByLabelText('What needs changing?')).toHaveDisplayValue('Which motor?');
+  });
+
   it('offers a technician no review', async () => {
     await renderRoute(SCREENS, REPORT_ROUTE, { records: { report: [REPORT] } });
 

@@ -1,3 +1,4 @@
+import { AutosavedReasonSheet } from '../../../components/AutosavedReasonSheet';
 import { useErrorToast } from '../../../components/sync/useErrorToast';
 import {
   decodeAssignment,
@@ -7,7 +8,6 @@ import {
 } from '../../../components/tasks/assignmentOptions';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
-import { ReasonSheet } from '../../../components/ui/ReasonSheet';
 import { useFieldCommands } from '../../../hooks/useFieldCommands';
 import type { LocalTask } from '../../../redux/records/types';
 import { useNextWorkAction } from '../useNextWorkAction';
@@ -29,7 +29,7 @@ interface Props {
 
 const MAX_COMMENT_LENGTH = 1000;
 
-/** Every sheet of Task detail. They stay mounted, so dismissing one keeps its text. */
+/** Every sheet of Task detail. */
 export function TaskSheets({ task, openSheet, onClose }: Props) {
   const { addTaskComment, assignTask, transitionTask } = useFieldCommands();
   const showError = useErrorToast();
@@ -42,6 +42,10 @@ export function TaskSheets({ task, openSheet, onClose }: Props) {
   const changeAssignment = (value: string) =>
     assignTask(task, decodeAssignment(value)).catch(showError);
   const getSheetProps = (name: TaskSheetName) => ({ visible: openSheet === name, onClose });
+  const getReasonSheetProps = (name: TaskSheetName) => ({
+    ...getSheetProps(name),
+    autosaveKey: `taskSheet/${task.id}/${name}`,
+  });
 
   return (
     <>
@@ -54,8 +58,8 @@ export function TaskSheets({ task, openSheet, onClose }: Props) {
         value={currentAssignment}
         onSelect={value => value !== currentAssignment && changeAssignment(value)}
       />
-      <ReasonSheet
-        {...getSheetProps('decline')}
+      <AutosavedReasonSheet
+        {...getReasonSheetProps('decline')}
         title="Decline this task?"
         message="Your supervisor sees the reason and gives the task to someone else."
         suggestions={['Busy with another task', 'Not trained for this', 'Off shift']}
@@ -63,16 +67,16 @@ export function TaskSheets({ task, openSheet, onClose }: Props) {
         destructive
         onSubmit={reason => transitionTask(task, 'declined', reason)}
       />
-      <ReasonSheet
-        {...getSheetProps('pause')}
+      <AutosavedReasonSheet
+        {...getReasonSheetProps('pause')}
         title="Pause this task"
         suggestions={['Weather hold', 'Waiting for parts', 'End of shift', 'Called away']}
         optional
         confirmLabel="Pause task"
         onSubmit={reason => transitionTask(task, 'paused', reason || undefined)}
       />
-      <ReasonSheet
-        {...getSheetProps('cancel')}
+      <AutosavedReasonSheet
+        {...getReasonSheetProps('cancel')}
         title="Cancel this task?"
         message="It can’t be reopened. Its reports and inspections are kept."
         suggestions={['Fault cleared remotely', 'Duplicate', 'No longer needed']}
@@ -80,8 +84,8 @@ export function TaskSheets({ task, openSheet, onClose }: Props) {
         destructive
         onSubmit={reason => transitionTask(task, 'cancelled', reason)}
       />
-      <ReasonSheet
-        {...getSheetProps('comment')}
+      <AutosavedReasonSheet
+        {...getReasonSheetProps('comment')}
         title="Add a comment"
         label="Comment"
         placeholder="Everyone on this task is notified"
