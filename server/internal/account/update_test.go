@@ -62,6 +62,14 @@ func TestSupervisorGrantsOnlyTheirOwnSites(t *testing.T) {
 	response.RequireStatus(http.StatusNotFound)
 }
 
+func TestAccountKeepsAtLeastOneSite(t *testing.T) {
+	site := createTestSite(t)
+
+	response := updateUser(site.supervisor, site.technician, func(input *api.UserUpdate) { input.SiteIds = []uuid.UUID{} })
+
+	response.RequireFieldError("site_ids", "too_few")
+}
+
 func TestSiteKeepsItsLastSupervisor(t *testing.T) {
 	site := createTestSite(t)
 	supervisor := site.CreateSupervisor(site.siteID, site.CreateSite("Coyote Bluff", "America/Chicago").ID)

@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -53,6 +54,23 @@ func TestUploadAppearsInItsInspectionItem(t *testing.T) {
 	assert.Equal(t, []api.Attachment{stored}, inspection.Results[0].Attachments)
 }
 
+func TestUploadIsAcceptedAfterItsInspectionWasSubmitted(t *testing.T) {
+	t.Parallel()
+	site := newTestSite(t)
+	upload := site.buildPhoto("inspection_item", site.CreateFailedInspection().Results[0].ID)
+
+	upload.send(site.Technician).RequireStatus(http.StatusCreated)
+}
+
+func TestUploadToADayLogIsAcceptedAfterMidnight(t *testing.T) {
+	t.Parallel()
+	site := newTestSite(t)
+	upload := site.buildDayLogPhoto()
+	site.SetTime(site.Clock.Now().Add(24 * time.Hour))
+
+	upload.send(site.Technician).RequireStatus(http.StatusCreated)
+}
+
 func TestRepeatedUploadStoresOneFile(t *testing.T) {
 	t.Parallel()
 	site := newTestSite(t)
@@ -86,6 +104,23 @@ func TestCountLimitHoldsForConcurrentUploads(t *testing.T) {
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 20, http.StatusUnprocessableEntity: 10}, statusCounts)
 	assert.Len(t, site.listMediaFiles(), 20)
+}
+
+func TestCountLimitAppliesToEachInspectionItemAndDayLogEntry(t *testing.T) {
+	t.Parallel()
+	site := newTestSite(t)
+	results := site.CreateFailedInspection().Results
+	uploads := []testUpload{
+		site.buildPhoto("inspection_item", results[0].ID), site.buildPhoto("inspection_item", results[1].ID), site.buildDayLogPhoto(),
+	}
+
+	for _, upload := range uploads {
+		for range 19 {
+			site.InsertAttachment(api.AttachmentOwnerType(upload.ownerType), upload.ownerID)
+		}
+		upload.send(site.Technician).RequireStatus(http.StatusCreated)
+		upload.withNewID().send(site.Technician).RequireFieldError("file", "too_many")
+	}
 }
 
 func TestRepeatedUploadSucceedsAtTheCountLimit(t *testing.T) {

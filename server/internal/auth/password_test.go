@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"uptower/api"
 	"uptower/internal/apitest"
@@ -38,6 +39,16 @@ func TestPasswordChangeEndsOtherSessions(t *testing.T) {
 	otherDevice.Post("/auth/refresh", nil).RequireStatus(http.StatusUnauthorized)
 	pendingClient.VerifyTOTP(server.Clock.Now()).RequireProblem(http.StatusUnauthorized, "unauthorized")
 	technician.LogIn(newPassword).RequireStatus(http.StatusOK)
+}
+
+func TestPasswordIsStoredAsABcryptHash(t *testing.T) {
+	server, technician := startServerWithTechnician(t)
+
+	changePassword(technician, technician.Password, newPassword).RequireStatus(http.StatusNoContent)
+
+	var passwordHash string
+	require.NoError(t, server.Pool.QueryRow(t.Context(), "SELECT password_hash FROM users WHERE id = $1", technician.ID).Scan(&passwordHash))
+	require.NoError(t, bcrypt.CompareHashAndPassword([]byte(passwordHash), []byte(newPassword)))
 }
 
 func TestIncorrectCurrentPasswordCountsTowardsTheLock(t *testing.T) {

@@ -12,6 +12,14 @@ import (
 	"uptower/internal/apitest"
 )
 
+func parseClaims(t *testing.T, token string) jwt.MapClaims {
+	t.Helper()
+	claims := jwt.MapClaims{}
+	_, _, err := jwt.NewParser().ParseUnverified(token, claims)
+	require.NoError(t, err)
+	return claims
+}
+
 func TestRefreshDoesNotExtendTheSession(t *testing.T) {
 	server, technician := startServerWithTechnician(t)
 	expectedExpiry := server.Clock.Now().Add(12 * time.Hour)
@@ -34,11 +42,19 @@ func TestLogOutEndsOnlyItsOwnSession(t *testing.T) {
 	otherDevice.Post("/auth/refresh", nil).RequireStatus(http.StatusOK)
 }
 
+func TestOnlyTheTokenOfAFullSignInHasTheSecondFactorClaim(t *testing.T) {
+	server, technician := startServerWithTechnician(t)
+	pendingClient := technician.PassPasswordStep()
+
+	session := apitest.Decode[api.Session](pendingClient.VerifyTOTP(server.Clock.Now()), http.StatusOK)
+
+	require.Equal(t, false, parseClaims(t, pendingClient.Token)["mfa"])
+	require.Equal(t, true, parseClaims(t, session.Token)["mfa"])
+}
+
 func TestTokenWithoutTheServersSignatureIsRefused(t *testing.T) {
 	_, technician := startServerWithTechnician(t)
-	claims := jwt.MapClaims{}
-	_, _, err := jwt.NewParser().ParseUnverified(technician.Token, claims)
-	require.NoError(t, err)
+	claims := parseClaims(t, technician.Token)
 	keysByMethod := map[jwt.SigningMethod]any{
 		jwt.SigningMethodHS256: []byte("another key"),
 		jwt.SigningMethodNone:  jwt.UnsafeAllowNoneSignatureType,

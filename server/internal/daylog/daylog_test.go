@@ -2,6 +2,7 @@ package daylog_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -67,6 +68,29 @@ func TestEntryInARepeatedHourStartsAtItsFirstOccurrence(t *testing.T) {
 
 	items := fieldtest.ListAll[api.HistoryItem](site.Technician, "/history?include_day_logs=true")
 	require.Equal(t, endOfSummerTime.Add(30*time.Minute), items[0].OccurredAt)
+}
+
+func TestEveryCategoryIsAccepted(t *testing.T) {
+	t.Parallel()
+	site := fieldtest.NewSite(t)
+
+	for _, category := range []api.DayLogCategory{"travel", "work", "standby", "safety", "weather_hold", "other"} {
+		entry := site.CreateDayLogEntry(func(input *api.DayLogEntryCreate) { input.Category = category })
+		require.Equal(t, category, entry.Category)
+	}
+}
+
+func TestNoteIsLimitedTo1000Characters(t *testing.T) {
+	t.Parallel()
+	site := fieldtest.NewSite(t)
+	postNote := func(characterCount int) *apitest.Response {
+		input := site.BuildDayLogEntry()
+		input.Note = strings.Repeat("ü", characterCount)
+		return site.Technician.Post("/day-logs", input)
+	}
+
+	postNote(1000).RequireStatus(http.StatusCreated)
+	postNote(1001).RequireFieldError("note", "too_long")
 }
 
 func TestEditReplacesEveryField(t *testing.T) {

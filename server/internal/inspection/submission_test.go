@@ -114,6 +114,25 @@ func TestRefusedSubmissionLeavesTheDraftUnchanged(t *testing.T) {
 	require.Equal(t, draft, fieldtest.GetRecord[api.Inspection](site.Technician, "/inspections", draft.ID))
 }
 
+func TestSubmissionIsAcceptedAfterItsTaskWasCancelled(t *testing.T) {
+	t.Parallel()
+	site := fieldtest.NewSite(t)
+	task := fieldtest.TransitionTask(site.Supervisor, site.CreateTask(), api.TaskStatusCancelled)
+
+	inspection := site.CreateInspection(site.CreateTemplate(), func(input *api.InspectionCreate) { input.TaskID = &task.ID })
+
+	require.Equal(t, &task.ID, inspection.TaskID)
+}
+
+func TestColleagueReadsASubmittedInspectionWithItsReferenceNumber(t *testing.T) {
+	t.Parallel()
+	site := fieldtest.NewSite(t)
+
+	inspection := fieldtest.GetRecord[api.Inspection](site.Colleague, "/inspections", site.CreateFailedInspection().ID)
+
+	require.Equal(t, "INS-1", inspection.ReferenceNumber)
+}
+
 func TestSubmittedInspectionIsImmutable(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)

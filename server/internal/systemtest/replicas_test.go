@@ -52,6 +52,15 @@ func TestAssignmentReachesAPhoneOnTheOtherReplica(t *testing.T) {
 func TestRevocationClosesTheSocketOnTheOtherReplica(t *testing.T) {
 	revocations := map[string]func(*scenario) *apitest.Response{
 		"sign-out": func(s *scenario) *apitest.Response { return s.technician.Post("/auth/logout", nil) },
+		"deactivation": func(s *scenario) *apitest.Response {
+			user := s.technician
+			input := api.UserUpdate{Email: user.Email, DisplayName: user.DisplayName, Role: user.Role, SiteIds: user.SiteIDs, Active: false}
+			return s.supervisor.Put("/users/"+user.ID.String(), input)
+		},
+		"password reset": func(s *scenario) *apitest.Response {
+			issued := apitest.Decode[api.AccessCode](s.supervisor.Post("/users/"+s.technician.ID.String()+"/access-code", nil), http.StatusOK)
+			return s.technician.Post("/auth/access-code", api.AccessCodeInput{Code: issued.Code, NewPassword: "a different password"})
+		},
 		"2FA reset": func(s *scenario) *apitest.Response {
 			return s.supervisor.Delete("/users/" + s.technician.ID.String() + "/2fa")
 		},

@@ -25,6 +25,16 @@ func TestPublishingAddsAVersionAndKeepsThePreviousOne(t *testing.T) {
 	require.Equal(t, []api.ChecklistTemplate{first, second}, fieldtest.ListAll[api.ChecklistTemplate](site.Technician, "/templates?limit=1"))
 }
 
+func TestPublishedVersionIsSharedByEverySite(t *testing.T) {
+	t.Parallel()
+	site := fieldtest.NewSite(t)
+	otherSite := site.CreateOtherSite()
+
+	version := site.CreateTemplate()
+
+	require.Equal(t, []api.ChecklistTemplate{version}, fieldtest.ListAll[api.ChecklistTemplate](otherSite.Technician, "/templates?limit=1"))
+}
+
 func TestPublishedVersionIsImmutable(t *testing.T) {
 	t.Parallel()
 	site := fieldtest.NewSite(t)
