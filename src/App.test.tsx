@@ -1,8 +1,17 @@
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App';
+import { createId } from './domain/createId';
 import { HOUR_MS, MINUTE_MS } from './domain/siteTime';
-import { createTestUser, TEST_TURBINE_ID } from './testing/factories';
+import {
+  createTestCrew,
+  createTestInspection,
+  createTestReport,
+  createTestTask,
+  createTestUser,
+  TEST_CREW_ID,
+  TEST_TURBINE_ID,
+} from './testing/factories';
 import { createFakeServices } from './testing/fakes/createFakeServices';
 import { pushRoute } from './testing/renderRoute';
 import {
@@ -17,6 +26,7 @@ const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
+const TASK = createTestTask();
 const ENROLMENT = {
   secret: 'JBSWY3DPEHPK3PXP',
   otpauth_url: 'otpauth://totp/Uptower?secret=JBSWY3DPEHPK3PXP',
@@ -44,6 +54,14 @@ async function submitCredentials() {
   await enterText('Email', ' callum@example.com ');
   await enterText('Password', 'correct horse');
   await pressControl('Sign in');
+}
+
+async function openEnrolment() {
+  const app = await openSignIn();
+  app.server.respond('POST /auth/login', { token: 'grant', mfa_enrolled: false });
+  app.server.respond('POST /auth/2fa/enrol', ENROLMENT);
+  await submitCredentials();
+  return app;
 }
 
 async function openProfile(options?: TestAppOptions) {
@@ -87,12 +105,23 @@ describe('signing in', () => {
     expect(await screen.findByText('Email or password incorrect')).toBeOnTheScreen();
   });
 
-  it('opens the enrolment link in the authenticator', async () => {
-    const { server, services } = await openSignIn();
-    server.respond('POST /auth/login', { token: 'grant', mfa_enrolled: false });
-    server.respond('POST /auth/2fa/enrol', ENROLMENT);
+  it('says how long an account is locked', async () => {
+    const { server } = await openSignIn();
+    server.refuse('POST /auth/login', { status: 423, code: 'account_locked' });
+
     await submitCredentials();
-    await screen.findByText('JBSW Y3DP EHPK 3PXP');
+
+    expect(await screen.findByText(/locked for 15 minutes/)).toBeOnTheScreen();
+  });
+
+  it('shows the enrolment secret as selectable text', async () => {
+    await openEnrolment();
+
+    expect(await screen.findByText('JBSW Y3DP EHPK 3PXP')).toHaveProp('selectable', true);
+  });
+
+  it('opens the enrolment link in the authenticator', async () => {
+    const { services } = await openEnrolment();
 
     await pressControl('Open in authenticator');
 
@@ -152,7 +181,7 @@ describe('signing in', () => {
 
 describe('biometric unlock', () => {
   async function lockFromProfile(openScreen?: () => Promise<void>) {
-    const { services } = await openProfile({ isOnline: false });
+    const { services } = await openProfile({ isOnline: false, records: { task: [TASK] } });
     await pressControl('Biometric unlock', 'switch');
     await openScreen?.();
     services.biometrics.promptResult = 'cancelled';
@@ -180,6 +209,21 @@ describe('biometric unlock', () => {
     expect(await screen.findByLabelText('Problem')).toHaveDisplayValue('Half written');
   });
 
+  it('keeps a comment that was being typed', async () => {
+    const getCommentField = () => screen.getByPlaceholderText('Everyone on this task is notified');
+    const services = await lockFromProfile(async () => {
+      await pushRoute({ name: 'TaskDetail', params: { taskId: TASK.id } });
+      await pressControl('Comment');
+      await fireEventAsync.changeText(getCommentField(), 'Half written');
+    });
+    services.biometrics.promptResult = 'success';
+
+    await pressControl('Unlock');
+    await pressControl('Comment');
+
+    expect(getCommentField()).toHaveDisplayValue('Half written');
+  });
+
   it('returns to the screen that was open', async () => {
     const services = await lockFromProfile();
     services.biometrics.promptResult = 'success';
@@ -190,7 +234,50 @@ describe('biometric unlock', () => {
   });
 });
 
+describe('Dispatch', () => {
+  it('leads to Task detail', async () => {
+    await renderApp({ user: createTestUser({ role: 'supervisor' }), records: { task: [TASK] } });
+
+    await pressControl(new RegExp(TASK.title));
+
+    expect(screen.getByRole('heading', { name: 'Timeline' })).toBeOnTheScreen();
+  });
+});
+
+describe('a record by a person who is unknown to the phone', () => {
+  const id = createId();
+  const records = {
+    task: [createTestTask({ id, assignee_id: id, created_by: id })],
+    report: [createTestReport({ id, author_id: id })],
+    inspection: [createTestInspection({ id, inspector_id: id })],
+  };
+
+  it.each([
+    ['TSK-1042', { name: 'TaskDetail', params: { taskId: id } }],
+    ['RPT-871', { name: 'ReportDetail', params: { reportId: id } }],
+    ['INS-233', { name: 'InspectionDetail', params: { inspectionId: id } }],
+  ] as const)('shows the reference %s and no UUID', async (expectedReference, route) => {
+    await renderApp({ records });
+
+    await pushRoute(route);
+
+    expect(screen.getByText(expectedReference, { exact: false })).toBeOnTheScreen();
+    expect(screen.queryAllByText(/[\da-f]{8}-[\da-f]{4}-/)).toEqual([]);
+  });
+});
+
 describe('Profile', () => {
+  it('shows the name, role and crew', async () => {
+    await openProfile({
+      user: createTestUser({ crew_id: TEST_CREW_ID }),
+      referenceData: { crews: [createTestCrew()] },
+    });
+
+    expect(screen.getByText('Callum Murray')).toBeOnTheScreen();
+    expect(screen.getByText('Technician')).toBeOnTheScreen();
+    expect(screen.getByText('Crew A')).toBeOnTheScreen();
+  });
+
   it('warns about unsynced work before signing out', async () => {
     const { runtime } = await openProfile({ isOnline: false });
     await act(() =>

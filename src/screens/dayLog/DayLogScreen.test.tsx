@@ -5,6 +5,7 @@ import { dayLogScreens } from '../../navigation/groups/dayLog';
 import {
   TEST_SITE_ID,
   TEST_SUPERVISOR_ID,
+  TEST_TURBINE_ID,
   createTestDayLogEntry,
   createTestSite,
   createTestUser,
@@ -77,6 +78,28 @@ describe('the day log', () => {
     await pressControl('Save entry');
 
     expect(listQueuedItems()).toMatchObject([{ payload: { site_id: 'other', time: '04:00' } }]);
+  });
+
+  it('logs an entry against a turbine', async () => {
+    const { listQueuedItems } = await renderDayLog();
+
+    await pressControl('Add entry');
+    await pressControl(/^Turbine/);
+    await pressControl(/T-07/, 'radio');
+    await pressControl('Save entry');
+
+    expect(listQueuedItems()).toMatchObject([{ payload: { turbine_id: TEST_TURBINE_ID } }]);
+  });
+
+  it('edits an entry of today', async () => {
+    await renderDayLog([{ note: 'Torqued' }]);
+
+    await pressControl(/Torqued/);
+    await enterText('Note', 'Greased');
+    await pressControl('Save entry');
+
+    expect(screen.getByRole('button', { name: /Greased/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Torqued')).not.toBeOnTheScreen();
   });
 
   it('deletes an entry of today', async () => {

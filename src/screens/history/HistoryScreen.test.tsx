@@ -1,7 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { summarizeReport } from '../../domain/historyItems';
-import { createTestReferenceData, createTestReport, createTestUser } from '../../testing/factories';
+import {
+  createTestReferenceData,
+  createTestReport,
+  createTestUser,
+  TEST_TURBINE_ID,
+} from '../../testing/factories';
 import {
   FakeApiServer,
   createProblemResponse,
@@ -60,6 +65,21 @@ describe('HistoryScreen', () => {
 
     expect(screen.getByText('Gearbox oil leak')).toBeOnTheScreen();
     expect(screen.queryByText('Anemometer iced')).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Turbine', /T-07/, { turbine_id: TEST_TURBINE_ID }],
+    ['Type', /^Inspection/, { type: 'inspection' }],
+    ['Dates', /^Last 7 days/, { start_date: '2026-03-04' }],
+  ])('searches by the %s filter', async (label, optionName, expectedParams) => {
+    const { server } = await renderHistory(() => createPage('Old fault'));
+
+    await pressControl(label);
+    await pressControl(optionName, 'radio');
+
+    await waitFor(() =>
+      expect(server.listRequests('GET /history').at(-1)?.params).toMatchObject(expectedParams),
+    );
   });
 
   it('lists cached records while the request is unanswered', async () => {

@@ -166,6 +166,17 @@ it('does not say "Saved" when storage fails', async () => {
   expect(screen.getByRole('radio', { name: 'Pass' })).toBeChecked();
 });
 
+it('summarises the failed items before submission', async () => {
+  await renderRun(createNumberedTemplate(1));
+  await answerItem(1, 'Fail');
+  await fillItemField(1, 'What did you find?', 'Pads worn');
+
+  await pressControl('Finish');
+
+  expect(screen.getByRole('heading', { name: '1 failed item' })).toBeOnTheScreen();
+  expect(screen.getByText('Pads worn')).toBeOnTheScreen();
+});
+
 it('lists failed items first once submitted', async () => {
   await renderRun(createNumberedTemplate(2));
   await answerItem(1, 'Pass');

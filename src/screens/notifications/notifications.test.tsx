@@ -7,15 +7,21 @@ import {
 } from '../../components/notifications/NotificationHost';
 import { NotificationSettings } from '../../components/notifications/NotificationSettings';
 import { DAY_MS, toInstant } from '../../domain/siteTime';
+import { noticeScreens } from '../../navigation/groups/notices';
 import { notificationScreens } from '../../navigation/groups/notifications';
 import { navigationRef } from '../../navigation/navigationRef';
 import { RootStack } from '../../navigation/RootStack';
-import { createTestChangePage, createTestNotification } from '../../testing/factories';
+import {
+  createTestChangePage,
+  createTestNotice,
+  createTestNotification,
+} from '../../testing/factories';
 import { createFakeServices } from '../../testing/fakes/createFakeServices';
 import { renderWithServices } from '../../testing/renderWithServices';
 import { pressControl } from '../../testing/userActions';
 
 const ASSIGNMENT = createTestNotification({ title: 'New task', body: 'T-07', task_id: 'task-id' });
+const NOTICE = createTestNotice();
 const TASK_ROUTE = { name: 'TaskDetail', params: { taskId: 'task-id' } };
 
 function renderNotifications(
@@ -35,10 +41,11 @@ function renderNotifications(
         </RootStack.Screen>
         <RootStack.Screen name="TaskDetail">{() => null}</RootStack.Screen>
         {notificationScreens}
+        {noticeScreens}
       </RootStack.Navigator>
       <NotificationHost />
     </>,
-    { records: { notification: notifications }, isOnline: false, services },
+    { records: { notification: notifications, notice: [NOTICE] }, isOnline: false, services },
   );
 }
 
@@ -52,6 +59,17 @@ describe('the list', () => {
     await act(async () => navigationRef.goBack());
 
     expect(screen.queryByText('Unread')).toBeNull();
+  });
+
+  it('opens the notice of a notification', async () => {
+    await renderNotifications([
+      createTestNotification({ title: 'Road update', notice_id: NOTICE.id }),
+    ]);
+    await pressControl('Notifications, 1 unread');
+
+    await pressControl(/Road update/);
+
+    expect(screen.getByText(NOTICE.text)).toBeOnTheScreen();
   });
 
   it('marks all as read without a connection', async () => {

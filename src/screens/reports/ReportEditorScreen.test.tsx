@@ -118,6 +118,24 @@ describe('a new report', () => {
     expect(screen.queryByText('End is before start')).not.toBeOnTheScreen();
   });
 
+  it('takes the parts used', async () => {
+    const { listQueuedItems } = await renderEditor();
+    await fillRequiredFields();
+
+    await enterText('Parts used', '1 fuse, 16 A');
+    await pressControl('Submit report');
+
+    expect(listQueuedItems()).toMatchObject([{ payload: { parts: '1 fuse, 16 A' } }]);
+  });
+
+  it('names the site’s timezone when the phone is in another', async () => {
+    const sites = [createTestSite({ timezone: 'Pacific/Auckland' })];
+
+    await renderEditor(undefined, { referenceData: { sites } });
+
+    expect(screen.getByText(/Auckland time/)).toBeOnTheScreen();
+  });
+
   it('takes times in the site’s timezone', async () => {
     const sites = [createTestSite({ timezone: 'Pacific/Auckland' })];
     const { listQueuedItems } = await renderEditor(undefined, { referenceData: { sites } });

@@ -68,6 +68,21 @@ describe('TaskEditorScreen', () => {
     });
   });
 
+  it('takes a description, a priority and a due date', async () => {
+    const { server } = await renderEditor({ turbineId: TEST_TURBINE_ID });
+
+    await enterText('Title', 'Annual service');
+    await enterText('Description', 'Bring the torque kit');
+    await pressControl('High', 'radio');
+    await pressControl(/^Due date/);
+    await enterText('Due date picker', '2026-04-01');
+    await pressControl('Create task');
+
+    expect(server.listRequests('POST /tasks')).toMatchObject([
+      { body: { description: 'Bring the torque kit', priority: 'high', due_date: '2026-04-01' } },
+    ]);
+  });
+
   it('restores the input after the form is closed', async () => {
     await renderEditor();
     await enterText('Title', 'Grease the yaw ring');

@@ -26,6 +26,19 @@ describe('buildTodayPlan', () => {
     });
   });
 
+  it('groups the tasks by status', () => {
+    const tasks = (['assigned', 'paused', 'assigned'] as const).map(status =>
+      createTestTask({ status }),
+    );
+
+    const sections = buildPlan(tasks).sections.filter(section => section.tasks.length > 0);
+
+    expect(sections.map(section => section.tasks.map(task => task.status))).toEqual([
+      ['assigned', 'assigned'],
+      ['paused'],
+    ]);
+  });
+
   it('orders a section by priority and then by due date', () => {
     const normalTask = createTestTask();
     const overdueTask = createTestTask({ due_date: '2026-03-01' });

@@ -7,6 +7,7 @@ import {
   TEST_USER_ID,
   createTestInspection,
   createTestReport,
+  createTestTask,
   createTestTemplate,
   createTestTurbine,
   createTestUser,
@@ -54,6 +55,25 @@ describe('TurbineDetailScreen offline', () => {
       { name: 'TurbineDetail', params: { turbineId: TEST_TURBINE_ID } },
       { isOnline: false, ...options },
     );
+
+  it('shows the site, model and serial', async () => {
+    await renderDetail();
+
+    expect(screen.getByText('Harrow Fell')).toBeOnTheScreen();
+    expect(screen.getByText('Senvion MM92 · Serial SN-93420')).toBeOnTheScreen();
+  });
+
+  it('lists the tasks, reports and inspections in its timeline', async () => {
+    const records = {
+      task: [createTestTask({ status: 'completed' })],
+      report: [createTestReport()],
+      inspection: [createTestInspection()],
+    };
+
+    await renderDetail({ records });
+
+    expect(screen.getAllByText(/TSK-1042|RPT-871|INS-233/)).toHaveLength(3);
+  });
 
   it('changes the status', async () => {
     await renderDetail();
