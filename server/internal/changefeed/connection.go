@@ -2,7 +2,9 @@ package changefeed
 
 import (
 	"context"
+	"crypto/tls"
 	"errors"
+	"net"
 	"net/http"
 	"sync"
 	"time"
@@ -13,7 +15,10 @@ import (
 	"uptower/internal/problem"
 )
 
-const maximumMessageBytes = 4096
+const (
+	maximumMessageBytes = 4096
+	sendBufferBytes     = 32 << 10
+)
 
 type timeouts struct {
 	// authentication limits the wait for the first message, and then each check of its token.
@@ -85,7 +90,23 @@ func (c *connection) serve() {
 	_ = c.socket.Close()
 }
 
+// limitSendBuffer lets the write timeout detect a peer that stops reading. By default, Linux first
+// buffers up to 4 MB for it.
+func limitSendBuffer(transport net.Conn) error {
+	switch transport := transport.(type) {
+	case *tls.Conn:
+		return limitSendBuffer(transport.NetConn())
+	case *net.TCPConn:
+		return transport.SetWriteBuffer(sendBufferBytes)
+	default:
+		return nil
+	}
+}
+
 func (c *connection) startSession() error {
+	if err := limitSendBuffer(c.socket.NetConn()); err != nil {
+		return err
+	}
 	if err := c.extendReadDeadline(c.hub.timeouts.authentication); err != nil {
 		return err
 	}
