@@ -7,5 +7,7 @@ export function isAwaitingReview(record: { status?: string; review?: Review }): 
 
 /** A failed write blocks the later writes of its record, so it has to be resolved first. */
 export function canReview(record: { status: string; syncState?: string }, user: User): boolean {
-  return user.role === 'supervisor' && record.status === 'submitted' && record.syncState !== 'failed';
+  return (
+    user.role === 'supervisor' && record.status === 'submitted' && record.syncState !== 'failed'
+  );
 }
