@@ -59,7 +59,7 @@ export function createPreviewPhone(phoneName: string, serverUrl: string): Previe
       getBiometryType: async () => 'fingerprint',
       enableUnlock: promptBiometrics,
       disableUnlock: async () => undefined,
-      authenticate: promptBiometrics,
+      authenticateUser: promptBiometrics,
     },
     connectivity: {
       isOnline: switches.online.getValue,

@@ -20,7 +20,7 @@ const FAULTS: NetworkFault[] = [
 
 export async function signIn(schedule: Schedule, phone: SimulatedPhone, account: DevAccount) {
   const session = await schedule.backend.getSession(phone.name, account);
-  await phone.run(phone.runtime.sessions.start(session));
+  await phone.run(phone.runtime.sessions.startSession(session));
 }
 
 export async function deliverNext(

@@ -102,7 +102,7 @@ async function runStep(schedule: Schedule, phone: SimulatedPhone): Promise<void>
 }
 
 /** The connection returns and the user signs in if they must. They tap neither Retry nor Sync. */
-async function recover(schedule: Schedule, phone: SimulatedPhone, account: DevAccount) {
+async function recoverPhone(schedule: Schedule, phone: SimulatedPhone, account: DevAccount) {
   schedule.trace.push(`${phone.name}: recover ${account.email}`);
   if (phone.hasCrashed) {
     await phone.restart();
@@ -131,7 +131,7 @@ export async function runSchedule(backend: SimulationServer, options: ScheduleOp
   const signIns = phones.flatMap(phone => phone.accounts.map(account => ({ phone, account })));
   const outboxes: Outboxes = new Map();
   for (const { phone, account } of signIns) {
-    await recover(schedule, phone, account);
+    await recoverPhone(schedule, phone, account);
     outboxes.set(getOutboxName(phone), phone.state.outbox);
   }
 

@@ -17,7 +17,7 @@ export function useAttachFiles(owner: AttachmentOwner, kind: AttachmentKind) {
     setErrorMessage(undefined);
     try {
       for (const file of await getFiles()) {
-        const result = await uploads.add(owner, kind, file);
+        const result = await uploads.addUpload(owner, kind, file);
         if ('rejection' in result) {
           messages.push(result.rejection);
         } else {

@@ -32,12 +32,12 @@ export function useAttachmentFile<TFile>(item: AttachmentItem, loadFile: FileLoa
     return () => controller.abort();
   }, [isUploaded, retryCount]);
 
-  function retry() {
+  function retryLoad() {
     setResult({});
     setRetryCount(retryCount + 1);
   }
 
-  const retryFailure = useEffectEvent(() => result.error !== undefined && retry());
+  const retryFailure = useEffectEvent(() => result.error !== undefined && retryLoad());
   useEffect(() => {
     if (isOnline) {
       retryFailure();
@@ -48,6 +48,6 @@ export function useAttachmentFile<TFile>(item: AttachmentItem, loadFile: FileLoa
     ...result,
     /** For a file that loaded but cannot be shown. */
     reportError: (error: unknown) => setResult({ error }),
-    retry,
+    retryLoad,
   };
 }

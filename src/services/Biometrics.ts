@@ -6,9 +6,9 @@ export type BiometricResult = 'success' | 'cancelled' | 'failed';
 export interface Biometrics {
   /** Resolves to null when the phone has no sensor or nothing is enrolled. */
   getBiometryType(): Promise<BiometryType | null>;
-  /** Prompts once and creates the keychain entry that `authenticate` reads. */
+  /** Prompts once and creates the keychain entry that `authenticateUser` reads. */
   enableUnlock(): Promise<BiometricResult>;
   disableUnlock(): Promise<void>;
   /** Prompts the user. Resolves to `failed` unless `enableUnlock` succeeded earlier. */
-  authenticate(): Promise<BiometricResult>;
+  authenticateUser(): Promise<BiometricResult>;
 }

@@ -84,15 +84,15 @@ export class SyncEngine {
   }
 
   /** Pushes the outbox, then pulls the reference data and every site. */
-  synchronize(): Promise<void> {
+  synchronizeRecords(): Promise<void> {
     this.isFullPullRequested = true;
     return this.requestPass();
   }
 
-  /** Like `synchronize`, but first skips any backoff and requeues what failed on the network. */
+  /** Skips any backoff, requeues what failed on the network, then calls `synchronizeRecords`. */
   reconnect(): Promise<void> {
     this.isRequeueRequested = true;
-    return this.synchronize();
+    return this.synchronizeRecords();
   }
 
   waitUntilIdle(): Promise<void> {
@@ -102,7 +102,7 @@ export class SyncEngine {
   private schedulePoll(): void {
     this.cancelPollTimer = this.context.services.clock.setTimeout(() => {
       this.schedulePoll();
-      void this.synchronize();
+      void this.synchronizeRecords();
     }, POLL_INTERVAL_MS);
   }
 
@@ -111,7 +111,7 @@ export class SyncEngine {
       this.changedSiteIds.add(site_id);
       void this.requestPass();
     } else if (type !== 'notification') {
-      void this.synchronize();
+      void this.synchronizeRecords();
     }
   }
 
@@ -123,7 +123,7 @@ export class SyncEngine {
     const { signal } = this.passController;
     try {
       await this.pushOutbox(signal);
-      this.uploads.process();
+      this.uploads.processUploads();
       await this.pullChanges(signal);
       await this.pastFixes.pullForTasks(signal);
     } catch (error) {
@@ -131,7 +131,7 @@ export class SyncEngine {
         signal.aborted ? syncPassAborted() : syncPassFailed(toApiError(error)),
       );
     }
-    this.uploads.process();
+    this.uploads.processUploads();
   }
 
   private async pushOutbox(signal: AbortSignal): Promise<void> {

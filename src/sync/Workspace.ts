@@ -59,7 +59,7 @@ export class Workspace {
     this.context = {
       ...appContext,
       workStorage: work,
-      requestSync: () => void this.engine.synchronize(),
+      requestSync: () => void this.engine.synchronizeRecords(),
     };
     this.autosaves = new AutosaveStore(work);
     this.outbox = new Outbox(this.context);
@@ -80,7 +80,7 @@ export class Workspace {
   /** Loads what the first screen needs. Its cost does not depend on the size of the history. */
   async load(): Promise<void> {
     await Promise.all([
-      this.outbox.load(),
+      this.outbox.loadItems(),
       this.uploads.load(),
       this.autosaves.load(),
       this.puller.load(),
@@ -124,12 +124,12 @@ export class Workspace {
     await deleteCaches(this.context.services, this.owner);
     await this.cache.evictOldRecords();
     // A file's owner can be a record of the history, which has just loaded.
-    this.uploads.process();
+    this.uploads.processUploads();
   }
 
   private async executePlan(plan: Plan): Promise<void> {
     const occurredAt = toInstant(getCorrectedTime(this.context));
-    const change = await this.outbox.update(state => plan({ state, occurredAt }));
+    const change = await this.outbox.updateItems(state => plan({ state, occurredAt }));
     this.scheduleSending(change);
     for (const item of change.removedItems?.filter(isCreate) ?? []) {
       const { entity } = OPERATIONS[item.operation];

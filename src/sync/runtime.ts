@@ -57,7 +57,7 @@ function createRuntime(services: RuntimeServices): Runtime {
     getToken: () => store.getState().session.token,
     handleUnauthorized(token) {
       if (token === connection.getToken() && sessions.checkValidity()) {
-        sessions.end('revoked');
+        sessions.endSession('revoked');
       }
     },
   };
@@ -68,7 +68,7 @@ function createRuntime(services: RuntimeServices): Runtime {
   const persistor = persistStore(store);
   const ready = new Promise<void>(resolve =>
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
-  ).then(() => sessions.restore());
+  ).then(() => sessions.restoreSession());
 
   watchAppLifecycle(context, sessions);
   watchPushRegistration(context);

@@ -102,7 +102,7 @@ export class SyncTestApp {
     this.server.respond('GET /sync/changes', () =>
       createTestChangePage({ server_time: toInstant(this.services.clock.now()), ...changes }),
     );
-    await this.workspace.engine.synchronize();
+    await this.workspace.engine.synchronizeRecords();
   }
 
   async signIn(user: User = createTestUser()): Promise<void> {

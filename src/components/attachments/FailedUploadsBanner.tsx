@@ -18,7 +18,7 @@ export function FailedUploadsBanner({ items }: Props) {
     return null;
   }
   const retryUploads = () =>
-    Promise.all(failedItems.map(({ id }) => uploads.retry(id))).catch(showError);
+    Promise.all(failedItems.map(({ id }) => uploads.retryUpload(id))).catch(showError);
   return (
     <Banner
       tone="danger"

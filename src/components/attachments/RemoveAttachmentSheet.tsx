@@ -20,7 +20,7 @@ export function RemoveAttachmentSheet({ item, onClose }: Props) {
       message="It will be deleted from this record. This can’t be undone."
       confirmLabel="Remove attachment"
       destructive
-      onConfirm={() => item && uploads.discard(item.id).catch(showError)}
+      onConfirm={() => item && uploads.discardUpload(item.id).catch(showError)}
       onClose={onClose}
     />
   );

@@ -8,10 +8,10 @@ export function useSheetTarget<Target>() {
   const [opening, setOpening] = useState<{ target?: Target; openCount: number }>({ openCount: 0 });
   const [visible, setVisible] = useState(false);
 
-  function open(target: Target) {
+  function openSheet(target: Target) {
     setOpening({ target, openCount: opening.openCount + 1 });
     setVisible(true);
   }
 
-  return { ...opening, open, sheetProps: { visible, onClose: () => setVisible(false) } };
+  return { ...opening, openSheet, sheetProps: { visible, onClose: () => setVisible(false) } };
 }

@@ -56,7 +56,7 @@ export function CaptureScreen({ route, navigation }: ScreenProps<'Capture'>) {
       subtitle={subtitle}
       banners={banners}
       canAddAnother={remainingCount > 0}
-      onRetake={() => uploads.discard(reviewedItem.id).catch(showError)}
+      onRetake={() => uploads.discardUpload(reviewedItem.id).catch(showError)}
       onAddAnother={() => setReviewedId(undefined)}
       onDone={() => navigation.goBack()}
     />

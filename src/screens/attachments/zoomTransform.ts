@@ -17,7 +17,7 @@ export interface ViewportSize {
 
 export const IDENTITY_TRANSFORM: ZoomTransform = { x: 0, y: 0, scale: 1 };
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
@@ -27,11 +27,11 @@ export function moveAndScale(
   { from, to, scaleFactor }: { from: Point; to: Point; scaleFactor: number },
   viewport: ViewportSize,
 ): ZoomTransform {
-  const scale = clamp(transform.scale * scaleFactor, 1, MAX_SCALE);
+  const scale = clampValue(transform.scale * scaleFactor, 1, MAX_SCALE);
   const calculateOffset = (axis: keyof Point, length: number) => {
     const maxOffset = (length * (scale - 1)) / 2;
     const offset = to[axis] - ((from[axis] - transform[axis]) * scale) / transform.scale;
-    return clamp(offset, -maxOffset, maxOffset);
+    return clampValue(offset, -maxOffset, maxOffset);
   };
   return {
     scale,

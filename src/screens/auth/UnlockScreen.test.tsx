@@ -5,24 +5,24 @@ import { UnlockScreen } from './UnlockScreen';
 
 async function renderInBackground() {
   const services = createFakeServices();
-  const authenticate = jest.spyOn(services.biometrics, 'authenticate');
+  const authenticateUser = jest.spyOn(services.biometrics, 'authenticateUser');
   services.appLifecycle.setForeground(false);
   await renderWithServices(<UnlockScreen />, { services, isOnline: false });
-  return { authenticate, appLifecycle: services.appLifecycle };
+  return { authenticateUser, appLifecycle: services.appLifecycle };
 }
 
 it('does not prompt during a launch in the background', async () => {
-  const { authenticate } = await renderInBackground();
+  const { authenticateUser } = await renderInBackground();
 
-  expect(authenticate).not.toHaveBeenCalled();
+  expect(authenticateUser).not.toHaveBeenCalled();
 });
 
 it('prompts only the first time that the app reaches the foreground', async () => {
-  const { authenticate, appLifecycle } = await renderInBackground();
+  const { authenticateUser, appLifecycle } = await renderInBackground();
 
   for (const isForeground of [true, false, true]) {
     await act(async () => appLifecycle.setForeground(isForeground));
   }
 
-  expect(authenticate).toHaveBeenCalledTimes(1);
+  expect(authenticateUser).toHaveBeenCalledTimes(1);
 });

@@ -130,7 +130,7 @@ describe('HistoryScreen', () => {
     server.respond('GET /reference-data', createTestReferenceData({ user }));
     server.respond('GET /history', { items: [], next_cursor: null });
 
-    await act(() => runtime.sessions.getWorkspace().engine.synchronize());
+    await act(() => runtime.sessions.getWorkspace().engine.synchronizeRecords());
 
     await waitFor(() => expect(screen.queryByText('Blade erosion')).not.toBeOnTheScreen());
   });

@@ -107,7 +107,7 @@ describe('a file whose form stored no input', () => {
     const app = await renderSyncScreen();
     const owner = { type, id: 'unsaved', recordId: 'unsaved' };
     const file = app.services.fileStorage.createTemporaryFile({ content: 'flange' });
-    await act(() => app.runtime.sessions.getWorkspace().uploads.add(owner, 'file', file));
+    await act(() => app.runtime.sessions.getWorkspace().uploads.addUpload(owner, 'file', file));
     return app;
   }
 

@@ -13,7 +13,7 @@ export function useRefreshOnFocus(): void {
     useCallback(() => {
       async function synchronizeUnlessGranted() {
         if ((await pushChannel.permission()) !== 'granted') {
-          await engine.synchronize();
+          await engine.synchronizeRecords();
         }
       }
       void logFailure('refresh on focus', synchronizeUnlessGranted());

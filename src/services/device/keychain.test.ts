@@ -93,7 +93,7 @@ describe('keychainBiometrics', () => {
 
     await keychainBiometrics.disableUnlock();
 
-    expect(await keychainBiometrics.authenticate()).toBe('failed');
+    expect(await keychainBiometrics.authenticateUser()).toBe('failed');
   });
 
   it.each([
@@ -105,7 +105,7 @@ describe('keychainBiometrics', () => {
     keychain.getGenericPassword.mockRejectedValueOnce({ code });
 
     expect(await keychainBiometrics.enableUnlock()).toBe(expectedResult);
-    expect(await keychainBiometrics.authenticate()).toBe(expectedResult);
+    expect(await keychainBiometrics.authenticateUser()).toBe(expectedResult);
   });
 
   it.each([

@@ -33,7 +33,7 @@ function classifyPromptError(error: unknown): BiometricResult {
   return hasErrorCode(error, ERROR_CODE.AUTH_CANCELED) ? 'cancelled' : 'failed';
 }
 
-async function authenticate(): Promise<BiometricResult> {
+async function authenticateUser(): Promise<BiometricResult> {
   try {
     return (await getGenericPassword(UNLOCK_ENTRY)) ? 'success' : 'failed';
   } catch (error) {
@@ -57,7 +57,7 @@ async function enableUnlock(): Promise<BiometricResult> {
     return classifyPromptError(error);
   }
   // iOS prompts only for a read. Android prompted for the write, which also covers this read.
-  return authenticate();
+  return authenticateUser();
 }
 
 async function getBiometryType(): Promise<BiometryType | null> {
@@ -69,5 +69,5 @@ export const keychainBiometrics: Biometrics = {
   getBiometryType,
   enableUnlock,
   disableUnlock,
-  authenticate,
+  authenticateUser,
 };

@@ -16,7 +16,7 @@ export class Outbox {
 
   constructor(private readonly context: SyncContext) {}
 
-  async load(): Promise<void> {
+  async loadItems(): Promise<void> {
     const items = await this.context.workStorage.readAll<OutboxItem>(KEY_PREFIX);
     this.context.store.dispatch(outboxChanged({ storedItems: [...items.values()] }));
   }
@@ -25,7 +25,7 @@ export class Outbox {
    * Stores the change that `planChange` returns, and only then shows it. Updates run one at a
    * time, so a save cannot replace an item while the sender is marking it as sent.
    */
-  update(planChange: (state: RootState) => OutboxChange): Promise<OutboxChange> {
+  updateItems(planChange: (state: RootState) => OutboxChange): Promise<OutboxChange> {
     const { store, workStorage } = this.context;
     return this.updates.run(async () => {
       const change = planChange(store.getState());

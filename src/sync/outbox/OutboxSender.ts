@@ -59,7 +59,7 @@ export class OutboxSender {
   }
 
   async requeueNetworkFailures(): Promise<void> {
-    await this.outbox.update(state =>
+    await this.outbox.updateItems(state =>
       planRequeue(state.outbox.filter(item => item.status === 'failed')),
     );
   }
@@ -69,7 +69,7 @@ export class OutboxSender {
     if (item.wasSent) {
       return true;
     }
-    const change = await this.outbox.update(state =>
+    const change = await this.outbox.updateItems(state =>
       state.outbox.includes(item) ? { storedItems: [{ ...item, wasSent: true }] } : {},
     );
     return change.storedItems !== undefined;
@@ -89,7 +89,7 @@ export class OutboxSender {
       }
       return false;
     }
-    await this.outbox.update(state => planConfirmation(state.outbox, item));
+    await this.outbox.updateItems(state => planConfirmation(state.outbox, item));
     return true;
   }
 
@@ -113,7 +113,7 @@ export class OutboxSender {
   }
 
   private async handleFailure(item: OutboxItem, error: unknown): Promise<void> {
-    const change = await this.outbox.update(state =>
+    const change = await this.outbox.updateItems(state =>
       planFailure(state.outbox, item.id, toApiError(error)),
     );
     const retriedItem = change.storedItems?.find(({ status }) => status === 'pending');

@@ -44,7 +44,7 @@ test('follows the cursor until the last page', async () => {
     return createTestChangePage(page);
   });
 
-  await app.workspace.engine.synchronize();
+  await app.workspace.engine.synchronizeRecords();
 
   expect(listCursors(app)).toEqual(['1', '2', '3']);
   expect(app.listRecords('task')).toHaveLength(3);
@@ -84,7 +84,7 @@ test('a 410 replaces the site’s records, even with lower change numbers', asyn
       : createTestChangePage({ tasks: [restoredTask] }),
   );
 
-  await app.workspace.engine.synchronize();
+  await app.workspace.engine.synchronizeRecords();
 
   expect(app.listRecords('task')).toEqual([restoredTask]);
 });
@@ -97,7 +97,7 @@ test('keeps the reference data when the server answers 304 to its ETag', async (
       ? new Response(null, { status: 304 })
       : new Response(JSON.stringify(referenceData), { headers: { ETag: '"v2"' } }),
   );
-  await app.workspace.engine.synchronize();
+  await app.workspace.engine.synchronizeRecords();
 
   await app.restart();
 

@@ -42,7 +42,7 @@ describe('PastFixPuller', () => {
   it('pulls the fixes of a task once', async () => {
     const { workspace, respondWithFix } = await startWithTask();
 
-    await workspace.engine.synchronize();
+    await workspace.engine.synchronizeRecords();
 
     expect(respondWithFix).toHaveBeenCalledTimes(1);
   });
@@ -50,7 +50,7 @@ describe('PastFixPuller', () => {
   it('tries again in the pass after a failure', async () => {
     const { workspace, getCachedFix } = await startWithTask({}, 1);
 
-    await workspace.engine.synchronize();
+    await workspace.engine.synchronizeRecords();
 
     expect(getCachedFix()).toEqual(oldFix);
   });

@@ -47,7 +47,7 @@ export class SessionManager {
   }
 
   /** Reopens the stored session without the network. */
-  async restore(): Promise<void> {
+  async restoreSession(): Promise<void> {
     const { store } = this.context;
     try {
       await this.transitions.run(() => this.activateStoredSession());
@@ -64,15 +64,15 @@ export class SessionManager {
   }
 
   /** Starts the session that a full sign-in returned, in place of any other. */
-  start(session: Session): Promise<void> {
+  startSession(session: Session): Promise<void> {
     const { services, store } = this.context;
     return this.transitions.run(async () => {
-      this.deactivate();
+      this.deactivateSession();
       try {
         const { serverUrl } = store.getState().session;
         const storedSession = await storeSession(services, serverUrl, session);
         await this.openWorkspace(session.user.id);
-        this.activate(storedSession, session.token, false);
+        this.activateSession(storedSession, session.token, false);
       } catch (error) {
         store.dispatch(sessionEnded({ endReason: 'storage_failed' }));
         throw error;
@@ -81,11 +81,11 @@ export class SessionManager {
   }
 
   /** Ends the session but keeps the cache and all work for the same user's next sign-in. */
-  end(endReason: SessionEndReason): void {
+  endSession(endReason: SessionEndReason): void {
     const { services, store } = this.context;
     const session = this.activeSession;
     if (session) {
-      this.deactivate();
+      this.deactivateSession();
       store.dispatch(sessionEnded({ endReason }));
       this.writeInBackground(async () => {
         await services.credentialStore.deleteSecret();
@@ -99,7 +99,7 @@ export class SessionManager {
     const { services, store } = this.context;
     return this.transitions.run(async () => {
       await deleteStoredSession(services);
-      this.deactivate();
+      this.deactivateSession();
       store.dispatch(sessionEnded({}));
       await this.closeWorkspace();
       await deleteCaches(services);
@@ -118,7 +118,7 @@ export class SessionManager {
     session.latestDeviceTimeMs = Math.max(session.latestDeviceTimeMs, deviceTimeMs);
     const endReason = findEndReason(session, deviceTimeMs);
     if (endReason) {
-      this.end(endReason);
+      this.endSession(endReason);
       return false;
     }
 
@@ -166,10 +166,10 @@ export class SessionManager {
     await this.openWorkspace(session.user.id);
     const { referenceData, preferences } = store.getState();
     const user = referenceData.user ?? session.user;
-    this.activate({ ...session, user }, token, preferences.biometricUnlockEnabled);
+    this.activateSession({ ...session, user }, token, preferences.biometricUnlockEnabled);
   }
 
-  private activate(session: StoredSession, token: string, isLocked: boolean): void {
+  private activateSession(session: StoredSession, token: string, isLocked: boolean): void {
     const { user, expiresAt, clockOffsetMs } = session;
     this.activeSession = session;
     this.context.store.dispatch(
@@ -180,7 +180,7 @@ export class SessionManager {
     }
   }
 
-  private deactivate(): void {
+  private deactivateSession(): void {
     this.activeSession = undefined;
     this.cancelValidityTimer?.();
     this.workspace?.stop();

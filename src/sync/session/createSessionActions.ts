@@ -76,7 +76,7 @@ export function createSessionActions(
 
     verifyTotp: async (code: string): Promise<void> => {
       const session = await sendWithPasswordGrant<Session>('/auth/2fa/verify', 'token', { code });
-      await sessions.start(session);
+      await sessions.startSession(session);
     },
 
     /** Goes back one step: from the second factor to the password, or from there to the session. */
@@ -93,7 +93,7 @@ export function createSessionActions(
     unlock: async (): Promise<boolean> => {
       const isUnlocked =
         sessions.checkValidity() &&
-        (await services.biometrics.authenticate()) === 'success' &&
+        (await services.biometrics.authenticateUser()) === 'success' &&
         // The prompt can stay open past the expiry.
         sessions.checkValidity();
       if (isUnlocked) {

@@ -39,7 +39,7 @@ async function startPhone(options: TestAppOptions = {}) {
     listItems: (owner = getOwner(DRAFT)) => selectAttachmentItems(store.getState(), owner),
     async addFile(content: string, owner = getOwner(DRAFT), kind: AttachmentKind = 'photo') {
       const file = services.fileStorage.createTemporaryFile({ content });
-      const result = await workspace.uploads.add(owner, kind, file);
+      const result = await workspace.uploads.addUpload(owner, kind, file);
       await flushPromises();
       return result;
     },
@@ -91,7 +91,7 @@ describe('adding', () => {
     const { services, workspace, listItems } = await startPhone();
     const file = services.fileStorage.createTemporaryFile({ sizeBytes: 20 * MEGABYTE + 1 });
 
-    const result = await workspace.uploads.add(getOwner(DRAFT), 'photo', file);
+    const result = await workspace.uploads.addUpload(getOwner(DRAFT), 'photo', file);
 
     expect(result).toEqual({ rejection: 'photo.jpg is 20.1 MB. A photo can be up to 20 MB.' });
     expect(listItems()).toEqual([]);
@@ -238,7 +238,7 @@ describe('sending', () => {
         { id: DRAFT.id, record_type: 'report' as const, site_id: DRAFT.site_id, change_number: 99 },
       ];
       phone.server.respond('GET /sync/changes', createTestChangePage({ tombstones }));
-      await phone.workspace.engine.synchronize();
+      await phone.workspace.engine.synchronizeRecords();
     }
 
     it('fails with the server’s refusal instead of waiting forever', async () => {
@@ -289,7 +289,7 @@ describe('removing', () => {
   it('sends an offline removal before the submission that followed it', async () => {
     const phone = await startPhone(options);
     phone.server.respond('DELETE /attachments/*', { id: STORED_PHOTO.id });
-    await phone.workspace.uploads.discard(STORED_PHOTO.id);
+    await phone.workspace.uploads.discardUpload(STORED_PHOTO.id);
     await phone.workspace.commands.saveReport({ ...DRAFT, status: 'submitted' });
 
     await phone.setOnline(true);
@@ -302,7 +302,7 @@ describe('removing', () => {
 
   async function submitAfterFailedRemoval() {
     const phone = await startPhone(options);
-    await phone.workspace.uploads.discard(STORED_PHOTO.id);
+    await phone.workspace.uploads.discardUpload(STORED_PHOTO.id);
     await phone.workspace.commands.saveReport({ ...DRAFT, status: 'submitted' });
     await phone.setOnline(true);
     return phone;
@@ -327,7 +327,7 @@ describe('removing', () => {
   it('keeps an unsent removal hidden after a restart', async () => {
     const phone = await startPhone(options);
 
-    await phone.workspace.uploads.discard(STORED_PHOTO.id);
+    await phone.workspace.uploads.discardUpload(STORED_PHOTO.id);
 
     expect((await restartPhone(phone)).listItems()).toEqual([]);
   });
@@ -335,7 +335,7 @@ describe('removing', () => {
   it('shows an attachment again when the server refuses to remove it', async () => {
     const phone = await startPhone(options);
     phone.server.refuse('DELETE /attachments/*', { status: 409, code: 'already_submitted' });
-    await phone.workspace.uploads.discard(STORED_PHOTO.id);
+    await phone.workspace.uploads.discardUpload(STORED_PHOTO.id);
 
     await phone.setOnline(true);
 

@@ -53,7 +53,7 @@ export class UploadQueue {
   }
 
   /** Starts sending the files that do not wait for their owners, and returns at once. */
-  process(): void {
+  processUploads(): void {
     void logFailure('marking saved owners', this.uploads.markSavedOwners());
     this.sender.sendReadyUploads();
   }
@@ -68,7 +68,11 @@ export class UploadQueue {
   }
 
   /** Resolves once the file is stored on the device or rejected, and rejects if storage fails. */
-  async add(owner: AttachmentOwner, kind: AttachmentKind, file: LocalFile): Promise<AddResult> {
+  async addUpload(
+    owner: AttachmentOwner,
+    kind: AttachmentKind,
+    file: LocalFile,
+  ): Promise<AddResult> {
     const { services, store } = this.context;
     const sizeBytes = await services.fileStorage.getSizeBytes(file.uri);
     const upload: Upload = {
@@ -89,26 +93,26 @@ export class UploadQueue {
       return { rejection };
     }
     await this.uploads.insert(upload, file.uri);
-    this.process();
+    this.processUploads();
     return { uploadId: upload.id };
   }
 
-  async retry(id: string): Promise<void> {
+  async retryUpload(id: string): Promise<void> {
     await this.uploads.update(id, { status: 'pending', attemptCount: 0, lastError: undefined });
     this.sender.cancelBackoff();
-    this.process();
+    this.processUploads();
   }
 
   async requeueNetworkFailures(): Promise<void> {
     for (const { id, lastError } of this.uploads.list()) {
       if (lastError && isTransientError(lastError)) {
-        await this.retry(id);
+        await this.retryUpload(id);
       }
     }
   }
 
   /** Removes an attachment, whether it is queued, being sent or on the server. */
-  async discard(id: string): Promise<void> {
+  async discardUpload(id: string): Promise<void> {
     const upload = this.uploads.list().find(queuedUpload => queuedUpload.id === id);
     await this.uploads.delete(id);
     this.sender.abortUpload(id);

@@ -19,7 +19,7 @@ export class FakeBiometrics implements Biometrics {
     this.isUnlockEnabled = false;
   }
 
-  async authenticate(): Promise<BiometricResult> {
+  async authenticateUser(): Promise<BiometricResult> {
     return this.isUnlockEnabled ? this.promptResult : 'failed';
   }
 }

@@ -16,6 +16,6 @@ export function PhotoView({ item }: Props) {
   return uri ? (
     <ZoomablePhoto uri={uri} onError={reportError} />
   ) : (
-    <MediaPlaceholder kind="photo" error={original.error} onRetry={original.retry} />
+    <MediaPlaceholder kind="photo" error={original.error} onRetry={original.retryLoad} />
   );
 }

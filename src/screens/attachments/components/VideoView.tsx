@@ -12,10 +12,10 @@ interface Props {
 export function VideoView({ item }: Props) {
   const { VideoPlayer } = useServices();
   const isFocused = useIsFocused();
-  const { file: source, error, reportError, retry } = useAttachmentFile(item, loadVideoSource);
+  const { file: source, error, reportError, retryLoad } = useAttachmentFile(item, loadVideoSource);
   return source && isFocused ? (
     <VideoPlayer source={source} onError={reportError} />
   ) : (
-    <MediaPlaceholder kind="video" error={error} onRetry={retry} />
+    <MediaPlaceholder kind="video" error={error} onRetry={retryLoad} />
   );
 }

@@ -21,7 +21,7 @@ interface Props {
 export function AccountActions({ account }: Props) {
   const { colors } = useTheme();
   const commands = useAccountCommands(account.user);
-  const { target: chosenAction, open, sheetProps } = useSheetTarget<AccountAction>();
+  const { target: chosenAction, openSheet, sheetProps } = useSheetTarget<AccountAction>();
   const [runningCommand, setRunningCommand] = useState<AccountCommand>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -50,7 +50,7 @@ export function AccountActions({ account }: Props) {
               ) : undefined
             }
             disabled={runningCommand !== undefined}
-            onPress={() => open(action)}
+            onPress={() => openSheet(action)}
           />
         ))}
       </RowGroup>

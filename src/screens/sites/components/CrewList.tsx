@@ -20,7 +20,7 @@ export function CrewList({ siteId }: Props) {
   const navigation = useAppNavigation();
   const crews = useCrews().filter(crew => crew.site_id === siteId);
   const people = usePeople();
-  const { target: newCrew, open, sheetProps } = useSheetTarget<Crew>();
+  const { target: newCrew, openSheet, sheetProps } = useSheetTarget<Crew>();
 
   function formatMemberNames(crewId: string) {
     const members = people.filter(person => person.active && person.crew_id === crewId);
@@ -34,7 +34,7 @@ export function CrewList({ siteId }: Props) {
         count={crews.length || undefined}
         action={{
           label: 'Add crew',
-          onPress: () => open({ id: createId(), site_id: siteId, name: '' }),
+          onPress: () => openSheet({ id: createId(), site_id: siteId, name: '' }),
         }}
       />
       {crews.map(crew => (

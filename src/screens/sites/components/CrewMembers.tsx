@@ -22,7 +22,11 @@ interface Props {
 export function CrewMembers({ crew }: Props) {
   const { members, candidateOptions, addMember, removeMember } = useCrewMembers(crew);
   const [isAdding, setIsAdding] = useState(false);
-  const { target: memberToRemove, open: confirmRemoval, sheetProps } = useSheetTarget<Person>();
+  const {
+    target: memberToRemove,
+    openSheet: confirmRemoval,
+    sheetProps,
+  } = useSheetTarget<Person>();
   const addAction = { label: 'Add member', onPress: () => setIsAdding(true) };
 
   return (

@@ -99,7 +99,7 @@ export function UploadCard({ upload }: Props) {
             <Button
               compact
               label="Retry"
-              onPress={() => uploads.retry(upload.id).catch(showError)}
+              onPress={() => uploads.retryUpload(upload.id).catch(showError)}
               style={styles.action}
             />
           </Inline>
@@ -118,7 +118,7 @@ export function UploadCard({ upload }: Props) {
         destructive
         confirmLabel="Discard"
         cancelLabel="Keep"
-        onConfirm={() => uploads.discard(upload.id).catch(showError)}
+        onConfirm={() => uploads.discardUpload(upload.id).catch(showError)}
       />
     </EntryCard>
   );

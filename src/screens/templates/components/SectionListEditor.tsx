@@ -61,7 +61,7 @@ export function SectionListEditor({ sections, onChange, disabled, children, ...p
     return (
       <EditableSectionHeading
         title={section.title}
-        onRename={() => sectionSheet.open({ sectionIndex, title: section.title })}
+        onRename={() => sectionSheet.openSheet({ sectionIndex, title: section.title })}
       >
         <RowControls
           name={section.title}
@@ -70,7 +70,7 @@ export function SectionListEditor({ sections, onChange, disabled, children, ...p
           isLast={sectionIndex === lastSectionIndex}
           onMove={direction => onChange(moveSection(sections, sectionIndex, direction))}
           onRemove={() =>
-            removalSheet.open({
+            removalSheet.openSheet({
               message: `The section “${section.title}” with ${formatCount(section.items.length, 'item')}.`,
               remainingSections: removeSection(sections, sectionIndex),
             })
@@ -82,7 +82,7 @@ export function SectionListEditor({ sections, onChange, disabled, children, ...p
 
   function renderItem({ item, itemIndex, sectionIndex }: ItemRow) {
     return (
-      <TemplateItemCard item={item} onPress={() => itemSheet.open({ sectionIndex, item })}>
+      <TemplateItemCard item={item} onPress={() => itemSheet.openSheet({ sectionIndex, item })}>
         <RowControls
           name={item.text}
           isReordering={isReordering}
@@ -90,7 +90,7 @@ export function SectionListEditor({ sections, onChange, disabled, children, ...p
           isLast={item === sections[lastSectionIndex]?.items.at(-1)}
           onMove={direction => onChange(moveItem(sections, sectionIndex, itemIndex, direction))}
           onRemove={() =>
-            removalSheet.open({
+            removalSheet.openSheet({
               message: `The item “${item.text}”.`,
               remainingSections: removeItem(sections, item.key),
             })
@@ -112,7 +112,7 @@ export function SectionListEditor({ sections, onChange, disabled, children, ...p
         label="Add item"
         accessibilityLabel={`Add item to ${sections[row.sectionIndex]?.title}`}
         onPress={() =>
-          itemSheet.open({
+          itemSheet.openSheet({
             sectionIndex: row.sectionIndex,
             item: { key: createId(), text: '', required: true },
           })
@@ -149,7 +149,7 @@ export function SectionListEditor({ sections, onChange, disabled, children, ...p
             variant="text"
             icon={ListPlus}
             label="Add section"
-            onPress={() => sectionSheet.open({ sectionIndex: sections.length, title: '' })}
+            onPress={() => sectionSheet.openSheet({ sectionIndex: sections.length, title: '' })}
             style={styles.listFooter}
           />
         }
