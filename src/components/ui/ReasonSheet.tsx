@@ -66,7 +66,7 @@ export function ReasonSheet({
     try {
       await onSubmit(reason.trim());
     } catch {
-      setError('reason', { message: 'That couldn’t be saved. Try again.' });
+      setError('reason', { message: 'That could not be saved. Try again.' });
       return;
     }
     reset({ reason: '' });

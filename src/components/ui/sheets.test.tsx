@@ -79,7 +79,7 @@ describe('ReasonSheet', () => {
   it('keeps the reason when saving fails', async () => {
     submitReason('No crane', () => Promise.reject(new Error('disk full')));
 
-    expect(await screen.findByText('That couldn’t be saved. Try again.')).toBeOnTheScreen();
+    expect(await screen.findByText('That could not be saved. Try again.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('No crane');
   });
 });

@@ -22,7 +22,7 @@ const SESSION_END_MESSAGES = {
   revoked: 'You were signed out. Sign in again; unsent work is safe on this phone.',
   clock_changed:
     'This phone’s clock was set back. Sign in again; unsent work is safe on this phone.',
-  storage_failed: 'This phone’s storage couldn’t be read. Free some space, then sign in again.',
+  storage_failed: 'This phone’s storage could not be read. Free some space, then sign in again.',
 };
 
 export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
