@@ -29,3 +29,12 @@ textarea {
     animation-iteration-count: 1 !important;
   }
 }
+
+/*
+ * A covered screen keeps its size on a phone, but the browser's stack gives it `display: none`.
+ * FlashList then measures each row as 0 high, and renders the whole list to fill its viewport.
+ */
+div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
