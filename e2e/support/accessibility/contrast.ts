@@ -130,8 +130,12 @@ export async function findContrastViolations(page: Page): Promise<string[]> {
   const samples = await page.evaluate(collectTextSamples, FRONT_LAYER_SELECTOR);
   const background = PNG.sync.read(await page.screenshot({ style: BACKGROUND_ONLY_STYLE }));
 
+  // A toast that expired before the screenshot has no background in it.
+  const laterSamples = await page.evaluate(collectTextSamples, FRONT_LAYER_SELECTOR);
+  const remainingTexts = new Set(laterSamples.map(sample => sample.text));
+
   const lowestRatios = new Map<string, number>();
-  for (const sample of samples) {
+  for (const sample of samples.filter(({ text }) => remainingTexts.has(text))) {
     const ratio = calculateContrastRatio(sample, background);
     if (ratio < (lowestRatios.get(sample.text) ?? MINIMUM_CONTRAST_RATIO)) {
       lowestRatios.set(sample.text, ratio);
