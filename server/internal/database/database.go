@@ -38,8 +38,9 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		config.MaxConns = defaultPoolSize
 	}
 	config.ConnConfig.RuntimeParams["timezone"] = "UTC"
-	// Compiling and starting parallel workers cost more than they save on queries this short.
+	// Compiling costs more than it saves on queries this short.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	// A fleet-wide count then occupies one core, and leaves the others to writes and pulls.
 	config.ConnConfig.RuntimeParams["max_parallel_workers_per_gather"] = "0"
 	// With the default 4 MB, a search for a common word loses track of its rows and rereads whole pages.
 	config.ConnConfig.RuntimeParams["work_mem"] = "32MB"
